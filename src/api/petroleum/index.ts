@@ -1,0 +1,6 @@
+export * from './axis';
+export * from './calculate';
+export * from './grid';
+export * from './limits';
+export * from './quantities';
+export * from './tables';
