@@ -31,7 +31,7 @@ export class TrialUsed extends Error {
   name = 'TrialUsed';
 }
 
-export function trialMsLeft({ trialEndsAt }: Entitlement, nowMs: number): number {
+export function trialMsLeft({ trialEndsAt }: Pick<Entitlement, 'trialEndsAt'>, nowMs: number): number {
   return trialEndsAt ? Date.parse(trialEndsAt) - nowMs : 0;
 }
 

@@ -1,5 +1,5 @@
 // The calculators: from typed text to the figures that are shown and saved.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { problemOf, readInput, readInRange, type FieldProblem, type ReadContext } from './fields';
 import { calculate, limitOf, TABLE_BY_ID, type Range, type TableId } from './petroleum';
 

@@ -7,6 +7,7 @@ import {
   limitOf,
   temperatureLimit,
   USUAL_INPUT,
+  within,
   type Base,
   type Limit,
   type Range,
@@ -140,4 +141,21 @@ export function readRun(
   }
   if (run.meterEnd <= run.meterStart) problems.meterEnd = { kind: 'meterEndNotAbove' };
   return Object.values(problems).some(Boolean) ? { problems } : { problems, run };
+}
+
+/** Whether a stored header can be computed with. */
+export function isSoundHeader(header: ProvingHeader): boolean {
+  return (
+    densityLimit(header).accepts(header.densityValue) &&
+    within(header.proverCubicalCoefPerC, COEF_RANGE_PER_C)
+  );
+}
+
+/** Whether a stored run can be computed with. */
+export function isSoundRun(run: Run): boolean {
+  const inRange = RUN_READINGS.every((name) => {
+    const rule = RUN_RULES[name];
+    return 'accepts' in rule ? rule.accepts(run[name]) : within(run[name], rule);
+  });
+  return inRange && run.meterEnd > run.meterStart;
 }

@@ -1,7 +1,7 @@
 // What a field takes, and the order in which typed text is checked.
 import { isLocked } from './access';
 import { parseNumber, type DecimalMark, type TextProblem, type TypedNumber } from './numberText';
-import { within, type Limit, type Range, type Unit } from './petroleum';
+import { within, type Limit, type Range, type Side, type Unit } from './petroleum';
 
 export type FieldProblem =
   | TextProblem
@@ -9,7 +9,7 @@ export type FieldProblem =
   | ({ kind: 'outOfRange'; unit?: Unit; asKgM3?: number } & Range)
   | { kind: 'locked'; unit: Unit; value: number }
   | { kind: 'textTooLong'; max: number }
-  | { kind: 'tooMany'; count: number; max: number; fittingStep: number }
+  | { kind: 'tooMany'; side: Side; count: number; max: number; fittingStep: number }
   | { kind: 'tooManyDecimals' | 'stepNotPositive' | 'endBeforeStart' | 'meterEndNotAbove' };
 
 export type Field = ({ ok: true } & TypedNumber) | { ok: false; problem: FieldProblem };

@@ -63,7 +63,7 @@ export function gridFormFor(table: TableId, mark: DecimalMark, previous?: GridFo
 function readRange(
   text: RangeText,
   limit: Limit,
-  maxCount: number,
+  side: Side,
   { mark, fullAccess }: ReadContext,
 ): { range: AxisRange; problems: Partial<Record<AxisPart, FieldProblem>>; sound: boolean } {
   const range = {} as AxisRange;
@@ -76,8 +76,8 @@ function readRange(
     range[part] = field.ok ? field.value : NaN;
     problems[part] = problemOf(field);
   }
-  const faults = checkAxis(range, limit, maxCount);
-  for (const fault of faults) problems[fault.part] ??= fault;
+  const faults = checkAxis(range, limit, MAX_HEADINGS[side]);
+  for (const fault of faults) problems[fault.part] ??= fault.kind === 'tooMany' ? { ...fault, side } : fault;
   // The lock comes last: an upgrade would not mend any of the faults above.
   for (const part of ['from', 'to'] as const) {
     const { unit } = limit;
@@ -93,7 +93,7 @@ export function readGridForm(form: GridForm, context: ReadContext): GridFormRead
   for (const side of SIDES) {
     const input = inputsBySide(form.rows)[side];
     const limit = limitOf(TABLE_BY_ID[form.table], input);
-    const { range, problems, sound } = readRange(form[input], limit, MAX_HEADINGS[side], context);
+    const { range, problems, sound } = readRange(form[input], limit, side, context);
     for (const part of AXIS_PARTS) {
       request[gridField(side, part)] = range[part];
       reading.problems[gridField(side, part)] = problems[part];

@@ -1,5 +1,5 @@
 // The app's one number parser and one formatter.
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 
 export type DecimalMark = '.' | ',';
 
@@ -68,7 +68,7 @@ export function formatRounded(value: number, mark: DecimalMark, decimals: number
 }
 
 /** Rounds a decimal tie to the even digit. Without `decimals` it shows every digit, and never an exponent. */
-export function formatNumber(value: Big.BigSource, mark: DecimalMark, decimals?: number): string {
+export function formatNumber(value: BigSource, mark: DecimalMark, decimals?: number): string {
   const exact = Big(value);
   const shown = decimals === undefined ? exact : exact.round(decimals, Big.roundHalfEven);
   return withMark(shown.toFixed(decimals), mark);

@@ -1,6 +1,6 @@
 // Proving a meter that reads gross volume against a tank certified at the base temperature.
 // Volumes are litres and temperatures °C. The arithmetic is decimal, so that ties round as on paper.
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { BASES, factorFromCelsius, findTable, type Base, type DensityUnit } from './petroleum';
 import { convertExactly } from './units';
 

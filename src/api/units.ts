@@ -1,5 +1,5 @@
 // The converter, in exact decimals.
-import Big from 'big.js';
+import { Big, type BigSource } from 'big.js';
 import type { Range, TemperatureUnit } from './petroleum';
 
 /** Enough decimals for 6 significant digits of the smallest number that a field can hold. */
@@ -50,12 +50,12 @@ function fromReference(value: Big, unit: ConverterUnit): Big {
 }
 
 /** Between two units of one category. */
-export function convertExactly(value: Big.BigSource, from: ConverterUnit, to: ConverterUnit): Big {
+export function convertExactly(value: BigSource, from: ConverterUnit, to: ConverterUnit): Big {
   return fromReference(toReference(Exact(value), from), to);
 }
 
 /** Rounded as the converter shows it. */
-export function convert(value: Big.BigSource, from: ConverterUnit, to: ConverterUnit): Big {
+export function convert(value: BigSource, from: ConverterUnit, to: ConverterUnit): Big {
   const exact = convertExactly(value, from, to);
   if (isTemperature(to)) return exact.round(2, Big.roundHalfEven);
   if (to === 'cm3' || to === 'in3') return exact.round(6, Big.roundHalfEven);

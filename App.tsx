@@ -1,0 +1,33 @@
+import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
+import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { randomUUID } from 'expo-crypto';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { createLocalBilling } from './src/api/billing';
+import { readDeviceLocale } from './src/api/device/locale';
+import { isOnline } from './src/api/device/network';
+import { deviceExporter } from './src/api/device/share';
+import { deviceStorage } from './src/api/device/storage';
+import type { Services } from './src/api/services';
+import { Root } from './src/screens/Root';
+import { selectEntitlement } from './src/state/entitlement';
+import { createAppStore, type AppStore } from './src/state/store';
+
+const nowMs = (): number => Date.now();
+
+const services: Services = {
+  billing: createLocalBilling({ stored: () => selectEntitlement(store.getState()), nowMs, isOnline }),
+  exporter: deviceExporter,
+  locale: readDeviceLocale(),
+  newId: randomUUID,
+  nowMs,
+};
+
+const store: AppStore = createAppStore(deviceStorage, services);
+
+export default function App(): ReactNode {
+  const [loaded, error] = useFonts({ Barlow_400Regular, Barlow_600SemiBold, ...MaterialCommunityIcons.font });
+  // Without its fonts the app still calculates.
+  return loaded || error ? <Root store={store} services={services} /> : null;
+}

@@ -1,0 +1,74 @@
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import type { Calibration } from '../../api/calibration';
+import { prove } from '../../api/proving';
+import { averageErrorFact } from '../../api/provingFacts';
+import { MAX_CALIBRATIONS, selectNewRefusal } from '../../state/calibrations';
+import { useAppSelector } from '../../state/store';
+import { Action } from '../shared/buttons';
+import { useDateText, useServices, useVoice } from '../shared/context';
+import { EmptyState, Hint } from '../shared/messages';
+import { useAppNavigation, type ScreenProps } from '../shared/routes';
+import { COLUMN, Screen } from '../shared/Screen';
+import { Facts, Section } from '../shared/Section';
+import { SPACE } from '../shared/theme';
+import { useToast } from '../shared/Toast';
+
+const Item = memo(function Item({
+  calibration,
+  date,
+}: {
+  calibration: Calibration;
+  date: string;
+}): ReactNode {
+  const voice = useVoice();
+  const { t } = voice;
+  const navigation = useAppNavigation();
+  const { id, header, headerForm, runs, status } = calibration;
+  const tag = headerForm?.meterTag.trim() || header?.meterTag || t('calibration.untitled');
+  const summary = header && prove(header, runs).summary;
+  return (
+    <TouchableRipple
+      testID="calibration-item"
+      role="button"
+      onPress={() => navigation.navigate('calibration', { id })}
+    >
+      <Section title={tag}>
+        <Hint>{`${t(`calibration.${status}`)} · ${date}`}</Hint>
+        <Facts strong facts={[averageErrorFact(voice, summary)]} />
+      </Section>
+    </TouchableRipple>
+  );
+});
+
+export function CalibrationList({ navigation }: ScreenProps<'calibrations'>): ReactNode {
+  const { t } = useVoice();
+  const { newId } = useServices();
+  const dateText = useDateText();
+  const toast = useToast();
+  const records = useAppSelector((state) => state.calibrations.records);
+  const refusal = useAppSelector(selectNewRefusal);
+  const start = (): void => {
+    if (!refusal) navigation.navigate('calibration', { id: newId() });
+    else toast(refusal === 'full' ? t('calibration.full', { max: MAX_CALIBRATIONS }) : t('storage.notSaved'));
+  };
+  return (
+    <Screen title={t('calibration.title')}>
+      <FlatList
+        data={records}
+        windowSize={5}
+        contentContainerStyle={COLUMN}
+        ListEmptyComponent={<EmptyState icon="gauge" title={t('calibration.empty')} />}
+        renderItem={({ item }) => <Item calibration={item} date={dateText(item.createdAt)} />}
+      />
+      <View style={[COLUMN, styles.footer]}>
+        <Action testID="new-calibration" mode="contained" icon="plus" onPress={start}>
+          {t('calibration.new')}
+        </Action>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingVertical: SPACE.s } });

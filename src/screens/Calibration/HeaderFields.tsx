@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import {
+  COEF_RANGE_PER_C,
+  densityLimit,
+  MAX_NAME_LENGTH,
+  PROVER_RANGE_L,
+  type HeaderForm,
+  type HeaderProblems,
+} from '../../api/calibration';
+import { formatNumber } from '../../api/numberText';
+import { CUBICAL_COEF_PER_C, PROVER_MATERIALS } from '../../api/proving';
+import { coefficientLabel, densityLabel, groupName, nominalLabel } from '../../api/provingFacts';
+import { BaseChoice } from '../shared/BaseChoice';
+import { Choice, Picker } from '../shared/choices';
+import { useVoice } from '../shared/context';
+import { NumberField, type NumberFieldProps } from '../shared/NumberField';
+import { problemText } from '../shared/problemText';
+import { TextField } from '../shared/TextField';
+
+/** Past the limit, so that a long name gets a message instead of being cut short unseen. */
+export const NAME_FIELD_LENGTH = 2 * MAX_NAME_LENGTH;
+
+interface Props {
+  form: HeaderForm;
+  problems: HeaderProblems;
+  submitted: boolean;
+  onChange: (change: Partial<HeaderForm>) => void;
+}
+
+export function HeaderFields({ form, problems, submitted, onChange }: Props): ReactNode {
+  const voice = useVoice();
+  const { t, mark } = voice;
+  const number = (name: 'densityValue' | 'proverNominalL' | 'proverCubicalCoefPerC'): Omit<NumberFieldProps, 'label' | 'limit'> => ({
+    testID: name,
+    value: form[name],
+    problem: problems[name],
+    submitted,
+    onChange: (text: string) => onChange({ [name]: text }),
+  });
+  const materials = PROVER_MATERIALS.map((value) => ({
+    value,
+    label: t(`calibration.material.${value}`),
+    detail:
+      value === 'custom' ? undefined : `${formatNumber(CUBICAL_COEF_PER_C[value], mark)} /${t('unit.C')}`,
+  }));
+  return (
+    <>
+      {(['meterTag', 'product'] as const).map((name) => {
+        const problem = problems[name];
+        return (
+          <TextField
+            key={name}
+            testID={name}
+            label={t(`calibration.${name}`)}
+            hint={name === 'product' ? t('common.optional') : undefined}
+            maxLength={NAME_FIELD_LENGTH}
+            value={form[name]}
+            error={
+              problem && (submitted || problem.kind !== 'empty') ? problemText(voice, problem) : undefined
+            }
+            onChangeText={(text) => onChange({ [name]: text })}
+          />
+        );
+      })}
+      <Choice
+        testID="tableGroup"
+        label={t('calibration.tableGroup')}
+        options={(['A', 'B'] as const).map((value) => ({ value, label: groupName(voice, value) }))}
+        value={form.tableGroup}
+        onChange={(tableGroup) => onChange({ tableGroup })}
+      />
+      <Choice
+        testID="densityKind"
+        label={t('calibration.densityKind')}
+        options={(['api', 'rd', 'density'] as const).map((value) => ({ value, label: t(`unit.${value}`) }))}
+        value={form.densityKind}
+        onChange={(densityKind) =>
+          densityKind !== form.densityKind && onChange({ densityKind, densityValue: '' })
+        }
+      />
+      <NumberField
+        {...number('densityValue')}
+        label={densityLabel(voice, form.densityKind)}
+        limit={densityLimit(form)}
+      />
+      <NumberField
+        {...number('proverNominalL')}
+        label={nominalLabel(voice)}
+        limit={{ range: PROVER_RANGE_L }}
+        hint=""
+      />
+      <Picker
+        testID="proverMaterial"
+        label={t('calibration.proverMaterial')}
+        options={materials}
+        value={form.proverMaterial}
+        onChange={(proverMaterial) => onChange({ proverMaterial })}
+      />
+      {form.proverMaterial === 'custom' && (
+        <NumberField
+          {...number('proverCubicalCoefPerC')}
+          label={coefficientLabel(voice)}
+          limit={{ range: COEF_RANGE_PER_C }}
+        />
+      )}
+      <BaseChoice
+        testID="baseTemp"
+        label={t('quantity.baseTemperature')}
+        value={form.baseTemp}
+        onChange={(baseTemp) => onChange({ baseTemp })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { TABLES, type TableKind } from '../api/petroleum';
+import { AdSlot } from './shared/AdSlot';
+import { useAppNavigation } from './shared/routes';
+import { Body, Screen } from './shared/Screen';
+import { PANEL, RADIUS_DP, SPACE, useColors } from './shared/theme';
+import { useAccessText } from './shared/useAccessText';
+
+interface TileProps {
+  testID: string;
+  icon: string;
+  title: string;
+  hint: string;
+  /** The calculators list their tables, and stand out from the other tools. */
+  kind?: TableKind;
+  route: TableKind | 'generator' | 'calibrations' | 'converter' | 'premium';
+}
+
+function tableNumbers(kind: TableKind): string {
+  const numbers = TABLES.filter((table) => table.kind === kind).map(({ id }) => parseInt(id, 10));
+  return [...new Set(numbers)].join(' · ');
+}
+
+function Tile({ testID, icon, title, hint, kind, route }: TileProps): ReactNode {
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  const look = kind
+    ? { ground: PANEL.housing, text: PANEL.text, muted: PANEL.muted, accent: PANEL.accent }
+    : {
+        ground: colors.surface,
+        text: colors.onSurface,
+        muted: colors.onSurfaceVariant,
+        accent: colors.primary,
+      };
+  return (
+    <TouchableRipple
+      testID={testID}
+      role="button"
+      rippleColor={`${PANEL.accent}44`}
+      style={[
+        styles.tile,
+        { backgroundColor: look.ground, borderColor: kind ? look.ground : colors.outlineVariant },
+      ]}
+      onPress={() => navigation.navigate(route)}
+    >
+      <View style={[styles.row, kind && styles.tall]}>
+        <Icon source={icon} size={kind ? 36 : 28} color={look.accent} />
+        <View style={styles.words}>
+          <Text variant={kind ? 'titleLarge' : 'titleMedium'} style={{ color: look.text }}>
+            {title}
+          </Text>
+          <Text style={{ color: look.muted }}>{hint}</Text>
+          {kind && (
+            <Text variant="labelLarge" style={{ color: look.accent }}>
+              {tableNumbers(kind)}
+            </Text>
+          )}
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+export function Home(): ReactNode {
+  const { t } = useTranslation();
+  const accessText = useAccessText();
+  return (
+    <Screen tab title={t('appName')}>
+      <Body>
+        <Tile
+          testID="open-vcf"
+          route="vcf"
+          kind="vcf"
+          icon="barrel"
+          title={t('calculator.vcf')}
+          hint={t('home.vcfHint')}
+        />
+        <Tile
+          testID="open-correction"
+          route="correction"
+          kind="correction"
+          icon="thermometer-water"
+          title={t('calculator.correction')}
+          hint={t('home.correctionHint')}
+        />
+        <Tile
+          testID="open-generator"
+          route="generator"
+          icon="table-large"
+          title={t('generator.title')}
+          hint={t('home.generatorHint')}
+        />
+        <Tile
+          testID="open-calibration"
+          route="calibrations"
+          icon="gauge"
+          title={t('calibration.title')}
+          hint={t('home.calibrationHint')}
+        />
+        <Tile
+          testID="open-converter"
+          route="converter"
+          icon="swap-horizontal"
+          title={t('converter.title')}
+          hint={t('home.converterHint')}
+        />
+        <Tile
+          testID="open-premium"
+          route="premium"
+          icon="star-four-points"
+          title={t('premium.title')}
+          hint={accessText}
+        />
+      </Body>
+      <AdSlot />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderWidth: 1, borderRadius: RADIUS_DP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, padding: SPACE.m },
+  tall: { paddingVertical: SPACE.l },
+  words: { flex: 1 },
+});

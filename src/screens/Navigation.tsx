@@ -1,0 +1,88 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Calculator } from './Calculator/Calculator';
+import { CalibrationEditor } from './Calibration/CalibrationEditor';
+import { CalibrationList } from './Calibration/CalibrationList';
+import { Converter } from './Converter';
+import { History } from './History';
+import { Home } from './Home';
+import { Premium } from './Premium';
+import { Settings } from './Settings';
+import type { Routes } from './shared/routes';
+import { screenBoundary } from './shared/ScreenBoundary';
+import { useColors } from './shared/theme';
+import { GeneratorForm } from './TableGenerator/GeneratorForm';
+import { TableScreen } from './TableGenerator/TableScreen';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator<Routes>();
+
+const TAB_BAR_DP = 58;
+const TABS = [
+  { name: 'home', component: Home, icon: 'home-variant' },
+  { name: 'history', component: History, icon: 'history' },
+  { name: 'settings', component: Settings, icon: 'cog' },
+] as const;
+
+/** Gives the browser's Back button the app's history at one address, which any static server can serve. */
+const BROWSER_HISTORY: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => window.location.pathname,
+  getStateFromPath: () => undefined,
+};
+
+function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={screenBoundary}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 13, lineHeight: 18 },
+        tabBarStyle: { height: TAB_BAR_DP + bottom },
+      }}
+    >
+      {TABS.map(({ name, component, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarButtonTestID: `tab-${name}`,
+            tabBarIcon: ({ color }) => <Icon source={icon} size={24} color={color} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation({ theme }: { theme: Theme }): ReactNode {
+  return (
+    <NavigationContainer theme={theme} linking={BROWSER_HISTORY} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenLayout={screenBoundary} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="tabs" component={Tabs} />
+        <Stack.Screen name="vcf" component={Calculator} />
+        <Stack.Screen name="correction" component={Calculator} />
+        <Stack.Screen name="generator" component={GeneratorForm} />
+        <Stack.Screen name="table" component={TableScreen} />
+        <Stack.Screen name="calibrations" component={CalibrationList} />
+        <Stack.Screen name="calibration" component={CalibrationEditor} />
+        <Stack.Screen name="converter" component={Converter} />
+        <Stack.Screen name="premium" component={Premium} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,104 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { TRIAL_DAYS, type Product } from '../api/billing';
+import { callStore, type StoreCall } from '../state/entitlement';
+import { useAppDispatch, useAppSelector } from '../state/store';
+import { Action } from './shared/buttons';
+import { useReadContext, useServices } from './shared/context';
+import { Hint, Warning } from './shared/messages';
+import type { ScreenProps } from './shared/routes';
+import { Body, Screen } from './shared/Screen';
+import { SPACE, useColors } from './shared/theme';
+import { useToast } from './shared/Toast';
+import { useAccessText } from './shared/useAccessText';
+
+const BENEFITS = ['range', 'tables', 'reports', 'ads'] as const;
+
+export function Premium({ navigation }: ScreenProps<'premium'>): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const { billing } = useServices();
+  const { fullAccess } = useReadContext();
+  const status = useAppSelector((state) => state.entitlement.status);
+  const accessText = useAccessText();
+  const [product, setProduct] = useState<Product>();
+  const [pending, setPending] = useState<StoreCall>();
+  const [refusal, setRefusal] = useState<'unavailable' | 'trialUsed'>();
+
+  useEffect(() => {
+    billing.getProduct().then(setProduct, () => setRefusal('unavailable'));
+  }, [billing]);
+
+  const call = async (name: StoreCall): Promise<void> => {
+    setPending(name);
+    setRefusal(undefined);
+    const outcome = await dispatch(callStore(name));
+    setPending(undefined);
+    if (outcome === 'unavailable' || outcome === 'trialUsed') setRefusal(outcome);
+    else if (name === 'restore')
+      toast(t(outcome === 'granted' ? 'premium.outcome.restored' : 'premium.outcome.nothingToRestore'));
+  };
+  const button = (
+    name: StoreCall,
+    testID: string,
+    label: string,
+    mode: 'contained' | 'outlined' | 'text',
+  ): ReactNode => (
+    <Action
+      testID={testID}
+      mode={mode}
+      loading={pending === name}
+      disabled={pending !== undefined}
+      onPress={() => call(name)}
+    >
+      {label}
+    </Action>
+  );
+
+  return (
+    <Screen title={t('premium.title')}>
+      {refusal && <Warning testID="store-refusal" text={t(`premium.outcome.${refusal}`)} />}
+      <Body>
+        <Text testID="access-status" variant="headlineSmall" aria-live="polite">
+          {accessText}
+        </Text>
+        {BENEFITS.map((benefit) => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon source="check-bold" size={22} color={colors.primary} />
+            <Text variant="bodyLarge" style={styles.benefitText}>
+              {t(`premium.benefit.${benefit}`)}
+            </Text>
+          </View>
+        ))}
+        {fullAccess && (
+          <Action testID="continue" mode="contained" onPress={navigation.goBack}>
+            {t('premium.continue')}
+          </Action>
+        )}
+        {status === 'free' &&
+          button('startTrial', 'start-trial', t('premium.startTrial', { days: TRIAL_DAYS }), 'contained')}
+        {status !== 'premium' && product && (
+          <Text variant="titleMedium">{t('premium.price', { price: product.price })}</Text>
+        )}
+        {status !== 'premium' &&
+          button(
+            'subscribe',
+            'subscribe',
+            t('premium.subscribe'),
+            status === 'expired' ? 'contained' : 'outlined',
+          )}
+        {button('restore', 'restore', t('premium.restore'), 'text')}
+        <Hint>{t('premium.noPayment')}</Hint>
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefit: { flexDirection: 'row', gap: SPACE.m },
+  benefitText: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasValue, inputFacts, outputFacts } from '../../api/calculationFacts';
+import { calculate, type Grid, type Input } from '../../api/petroleum';
+import { Action, IconAction } from '../shared/buttons';
+import { useVoice } from '../shared/context';
+import { Hint } from '../shared/messages';
+import { useAppNavigation } from '../shared/routes';
+import { Facts } from '../shared/Section';
+import { SPACE } from '../shared/theme';
+
+interface Props {
+  grid: Grid;
+  row: number;
+  col: number;
+  onClose: () => void;
+}
+
+export function CellDetails({ grid: { table, axes, inputs: sides }, row, col, onClose }: Props): ReactNode {
+  const voice = useVoice();
+  const { t } = voice;
+  const navigation = useAppNavigation();
+  const inputs = { [sides.row]: axes.row.values[row], [sides.col]: axes.col.values[col] } as Record<
+    Input,
+    number
+  >;
+  const answer = calculate(table.id, inputs.value, inputs.temperature);
+  return (
+    <View testID="cell-details" aria-live="polite" style={styles.details}>
+      <View>
+        <Facts facts={inputFacts(voice, { table: table.id, inputs })} />
+        {answer.ok ? (
+          <Facts strong facts={outputFacts(voice, table, answer).filter(hasValue)} />
+        ) : (
+          <Hint>{t('calculator.noSolution')}</Hint>
+        )}
+      </View>
+      <View style={styles.actions}>
+        <Action
+          testID="open-in-calculator"
+          mode="contained"
+          style={styles.open}
+          onPress={() => navigation.navigate(table.kind, { table: table.id, ...inputs })}
+        >
+          {t('generator.openInCalculator')}
+        </Action>
+        <IconAction testID="close-cell" icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: SPACE.s },
+  actions: { flexDirection: 'row', gap: SPACE.xs },
+  open: { flexShrink: 1 },
+});

@@ -1,0 +1,130 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { gridFormFor, readGridForm } from '../../api/gridForm';
+import {
+  AXIS_PARTS,
+  findTable,
+  gridField,
+  inputsBySide,
+  limitOf,
+  SIDES,
+  TABLE_BY_ID,
+  USUAL_INPUT,
+  type Side,
+} from '../../api/petroleum';
+import { inputName, NO_VALUE, rangeText, withUnit } from '../../api/wording';
+import { Action, ActionRow } from '../shared/buttons';
+import { useReadContext, useSettings, useVoice } from '../shared/context';
+import { useLockNotice } from '../shared/LockNotice';
+import { Hint } from '../shared/messages';
+import { NumberField } from '../shared/NumberField';
+import type { ScreenProps } from '../shared/routes';
+import { Body, Screen } from '../shared/Screen';
+import { Section } from '../shared/Section';
+import { TablePicker } from '../shared/TablePicker';
+import { SPACE, TABULAR, useColors } from '../shared/theme';
+import { useToast } from '../shared/Toast';
+
+export function GeneratorForm({ navigation }: ScreenProps<'generator'>): ReactNode {
+  const voice = useVoice();
+  const { t, mark } = voice;
+  const colors = useColors();
+  const lock = useLockNotice();
+  const toast = useToast();
+  const { defaultBase } = useSettings();
+  const [form, setForm] = useState(() =>
+    gridFormFor(findTable('vcf', 'B', USUAL_INPUT[defaultBase]).id, mark),
+  );
+  const [submitted, setSubmitted] = useState(false);
+  const table = TABLE_BY_ID[form.table];
+  const inputs = inputsBySide(form.rows);
+  const { problems, counts, request } = readGridForm(form, useReadContext());
+  const faults = Object.values(problems).filter((problem) => problem !== undefined);
+  const onlyLocked = faults.length > 0 && faults.every(({ kind }) => kind === 'locked');
+
+  const generate = (): void => {
+    setSubmitted(!request);
+    if (request) navigation.navigate('table', request);
+    else if (onlyLocked) lock.open();
+    else toast(t('common.checkFields'));
+  };
+
+  const axisSection = (side: Side): ReactNode => {
+    const input = inputs[side];
+    const limit = limitOf(table, input);
+    return (
+      <Section title={`${t(`generator.${side}`)}: ${inputName(voice, table, input)}`}>
+        <Hint>{t('problem.validRange', { range: rangeText(voice, limit.range, limit.unit) })}</Hint>
+        <View style={styles.range}>
+          {AXIS_PARTS.map((part) => (
+            <View key={part} style={styles.part}>
+              <NumberField
+                testID={gridField(side, part)}
+                label={withUnit(t(`generator.${part}`), t(`unit.${limit.unit}`))}
+                limit={part === 'step' ? undefined : limit}
+                hint=""
+                value={form[input][part]}
+                problem={problems[gridField(side, part)]}
+                submitted={submitted}
+                onChange={(text) => setForm((old) => ({ ...old, [input]: { ...old[input], [part]: text } }))}
+              />
+            </View>
+          ))}
+        </View>
+      </Section>
+    );
+  };
+
+  const size = SIDES.map((side) => {
+    const count = counts[side];
+    return count === undefined ? NO_VALUE : t(`generator.${side}Count`, { count });
+  });
+
+  return (
+    <Screen title={t('generator.title')}>
+      <Body>
+        <TablePicker value={form.table} onChange={(id) => setForm(gridFormFor(id, mark, form))} />
+        {axisSection('row')}
+        <ActionRow>
+          <Action
+            testID="swap-axes"
+            mode="text"
+            icon="swap-vertical"
+            onPress={() => setForm({ ...form, rows: inputs.col })}
+          >
+            {t('generator.swap')}
+          </Action>
+        </ActionRow>
+        {axisSection('col')}
+      </Body>
+      <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+        <Text testID="grid-size" variant="titleSmall" aria-live="polite" style={styles.size}>
+          {size.join(' × ')}
+        </Text>
+        <Action
+          testID="generate"
+          mode="contained"
+          icon={onlyLocked ? 'lock' : 'table-large'}
+          onPress={generate}
+        >
+          {t('generator.generate')}
+        </Action>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  part: { flexGrow: 1, flexBasis: 150 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderTopWidth: 1,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  size: { ...TABULAR, flexShrink: 1, flexGrow: 1 },
+});

@@ -1,0 +1,151 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { isGridLocked } from '../../api/gridForm';
+import { generateTable, type Grid } from '../../api/petroleum';
+import { fitsInText, tableCsv, tableText, TEXT_LIMIT } from '../../api/reports/table';
+import { inputLabel, outputLabel, tableName } from '../../api/wording';
+import { Action, ActionRow, IconAction } from '../shared/buttons';
+import { useReadContext, useVoice } from '../shared/context';
+import { EmptyState, Hint } from '../shared/messages';
+import { useAppNavigation, type ScreenProps } from '../shared/routes';
+import { Body, Screen, useLandscape } from '../shared/Screen';
+import { MAX_FONT_SCALE, PANEL, SPACE, STRONG, useColors } from '../shared/theme';
+import { useExport } from '../shared/useExport';
+import { CellDetails } from './CellDetails';
+import { GoToRow } from './GoToRow';
+import { GridView, type GridHandle, type Selection } from './GridView';
+
+const SIDE_PANEL_DP = 280;
+
+function Caption({ grid: { table, inputs }, note }: { grid: Grid; note: string | false }): ReactNode {
+  const voice = useVoice();
+  return (
+    <Text
+      testID="grid-caption"
+      variant="bodySmall"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.caption}
+    >
+      <Text style={styles.output}>{outputLabel(voice, table)}</Text>
+      {`  ↓\u00a0${inputLabel(voice, table, inputs.row)}  →\u00a0${inputLabel(voice, table, inputs.col)}`}
+      {note && `\n${note}`}
+    </Text>
+  );
+}
+
+function OpenTable({ grid }: { grid: Grid }): ReactNode {
+  const voice = useVoice();
+  const { t } = voice;
+  const colors = useColors();
+  const landscape = useLandscape();
+  const view = useRef<GridHandle>(null);
+  const [selection, setSelection] = useState<Selection>();
+  const [searching, setSearching] = useState(false);
+  const shareText = useExport((exporter) => exporter.shareText(tableText(voice, grid)));
+  const exportCsv = useExport((exporter) => exporter.shareFile(tableCsv(voice, grid)));
+
+  const tooBigForText = !fitsInText(grid) && t('generator.textLimit', TEXT_LIMIT);
+  const exports = [
+    {
+      testID: 'share-text',
+      icon: 'share-variant',
+      label: t('share.text'),
+      onPress: shareText,
+      disabled: !!tooBigForText,
+    },
+    { testID: 'export-csv', icon: 'file-table-outline', label: t('share.csv'), onPress: exportCsv },
+  ];
+  const goToRow = (row: number): void => {
+    view.current?.scrollToRow(row);
+    setSelection({ row });
+  };
+  const cell = selection?.col !== undefined && { row: selection.row, col: selection.col };
+  // In landscape height is scarce: exports move to the header, and the panel to the side.
+  const footer = !landscape && !cell && !searching;
+
+  const actions = (
+    <>
+      <IconAction
+        testID="find-row"
+        onPanel
+        icon={searching ? 'magnify-close' : 'magnify'}
+        label={t('generator.goToRow')}
+        aria-expanded={searching}
+        onPress={() => setSearching(!searching)}
+      />
+      {!footer && exports.map((action) => <IconAction key={action.testID} onPanel {...action} />)}
+    </>
+  );
+  return (
+    <Screen title={tableName(voice, grid.table)} actions={actions}>
+      <Caption grid={grid} note={landscape && tooBigForText} />
+      <View style={[styles.fill, landscape && styles.sideBySide]}>
+        <View style={styles.fill}>
+          <GridView ref={view} grid={grid} selection={selection} onSelect={setSelection} />
+        </View>
+        {(footer || cell || searching) && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={[
+              landscape ? styles.beside : styles.below,
+              { backgroundColor: colors.surface, borderColor: colors.outline },
+            ]}
+            contentContainerStyle={styles.panel}
+          >
+            {searching && <GoToRow axis={grid.axes.row} onRow={goToRow} />}
+            {cell && <CellDetails grid={grid} {...cell} onClose={() => setSelection(undefined)} />}
+            {footer && (
+              <ActionRow>
+                {exports.map(({ label, ...action }) => (
+                  <Action key={action.testID} {...action}>
+                    {label}
+                  </Action>
+                ))}
+              </ActionRow>
+            )}
+            {footer && tooBigForText && <Hint>{tooBigForText}</Hint>}
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+function LockedTable({ grid }: { grid: Grid }): ReactNode {
+  const voice = useVoice();
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={tableName(voice, grid.table)}>
+      <Body>
+        <EmptyState icon="lock" title={voice.t('lock.title')} />
+        <Action testID="upgrade" mode="contained" onPress={() => navigation.navigate('premium')}>
+          {voice.t('lock.upgrade')}
+        </Action>
+      </Body>
+    </Screen>
+  );
+}
+
+/** A screen of its own, made from its request: it cannot be seen or exported beside a changed form. */
+export function TableScreen({ route: { params: request } }: ScreenProps<'table'>): ReactNode {
+  const { fullAccess } = useReadContext();
+  const grid = useMemo(() => generateTable(request), [request]);
+  if (!grid.ok) throw new Error(`The form let a faulty request through: ${grid.problem.kind}`);
+  return isGridLocked(grid, fullAccess) ? <LockedTable grid={grid} /> : <OpenTable grid={grid} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  caption: {
+    backgroundColor: PANEL.display,
+    color: PANEL.muted,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+  },
+  output: { ...STRONG, color: PANEL.accent },
+  below: { flexGrow: 0, maxHeight: '60%', borderTopWidth: 1 },
+  beside: { flexGrow: 0, width: SIDE_PANEL_DP, borderLeftWidth: 1 },
+  panel: { padding: SPACE.s, paddingHorizontal: SPACE.m, gap: SPACE.xs },
+});

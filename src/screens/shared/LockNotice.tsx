@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Text } from 'react-native-paper';
+import { FREE_RANGES } from '../../api/access';
+import { rangeText } from '../../api/wording';
+import { Action, ActionRow } from './buttons';
+import { useVoice } from './context';
+import { useAppNavigation } from './routes';
+import { Sheet } from './Sheet';
+import { STRONG, TABULAR } from './theme';
+
+interface LockNotice {
+  /** For a tap on a lock. */
+  open(): void;
+  /** For a field that is left: each value opens the notice once. */
+  openOnce(valueKey: string): void;
+}
+
+const LockContext = createContext<LockNotice | null>(null);
+
+export function useLockNotice(): LockNotice {
+  return use(LockContext)!;
+}
+
+function LockModal({ onClose }: { onClose: () => void }): ReactNode {
+  const voice = useVoice();
+  const { t } = voice;
+  const navigation = useAppNavigation();
+  const units = Object.keys(FREE_RANGES) as (keyof typeof FREE_RANGES)[];
+  const upgrade = (): void => {
+    onClose();
+    navigation.navigate('premium');
+  };
+  return (
+    <Sheet testID="lock-notice" title={t('lock.title')} onClose={onClose}>
+      <Text>{t('lock.body')}</Text>
+      <Text variant="bodyLarge" style={[STRONG, TABULAR]}>
+        {units.map((unit) => rangeText(voice, FREE_RANGES[unit], unit)).join('\n')}
+      </Text>
+      <ActionRow>
+        <Action testID="not-now" onPress={onClose}>
+          {t('lock.notNow')}
+        </Action>
+        <Action testID="upgrade" mode="contained" onPress={upgrade}>
+          {t('lock.upgrade')}
+        </Action>
+      </ActionRow>
+    </Sheet>
+  );
+}
+
+/** One for each screen, so that a field that is left by leaving the screen opens nothing over the next. */
+export function LockNoticeProvider({ children }: { children: ReactNode }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const isFocused = useIsFocused();
+  const navigation = useAppNavigation();
+  const shown = useRef(new Set<string>());
+  const notice = useMemo((): LockNotice => {
+    const open = (): void => {
+      Keyboard.dismiss();
+      setOpen(true);
+    };
+    return {
+      open,
+      openOnce(valueKey) {
+        if (shown.current.has(valueKey) || !navigation.isFocused()) return;
+        shown.current.add(valueKey);
+        open();
+      },
+    };
+  }, [navigation]);
+  return (
+    <LockContext value={notice}>
+      {children}
+      {isOpen && isFocused && <LockModal onClose={() => setOpen(false)} />}
+    </LockContext>
+  );
+}

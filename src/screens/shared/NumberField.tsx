@@ -1,0 +1,123 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import type { FieldProblem } from '../../api/fields';
+import { isBeginning, MAX_NUMBER_LENGTH, toggleSign } from '../../api/numberText';
+import type { Limit } from '../../api/petroleum';
+import { rangeText } from '../../api/wording';
+import { Action, ActionRow, IconAction } from './buttons';
+import { useVoice } from './context';
+import { useLockNotice } from './LockNotice';
+import { problemText } from './problemText';
+import { TextField } from './TextField';
+import { STRONG, TABULAR } from './theme';
+
+/** Long enough that "8" on the way to "835" does not flash red. */
+const PAUSE_MS = 900;
+
+/** In a browser, pressing ± would otherwise count as leaving the field. */
+const KEEP_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
+
+export interface NumberFieldProps {
+  testID: string;
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  problem: FieldProblem | undefined;
+  /** Gives the valid range, and the ± button if that goes below zero. */
+  limit: (Pick<Limit, 'range'> & Partial<Limit>) | undefined;
+  /** The valid range unless given. */
+  hint?: string;
+  /** The form was submitted: errors show at once, and an empty field is one. */
+  submitted?: boolean;
+  autoFocus?: boolean;
+}
+
+export function NumberField({
+  value,
+  onChange,
+  problem,
+  limit,
+  hint,
+  submitted,
+  ...field
+}: NumberFieldProps): ReactNode {
+  const voice = useVoice();
+  const lock = useLockNotice();
+  const input = useRef<TextInput>(null);
+  const [typing, setTyping] = useState(false);
+  const [overflow, setOverflow] = useState(false);
+
+  useEffect(() => {
+    if (!typing || isBeginning(value)) return undefined;
+    const timer = setTimeout(() => setTyping(false), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typing, value]);
+
+  const change = (text: string): void => {
+    // Refused whole: cutting a pasted number short would make it another number.
+    const tooLong = text.length > MAX_NUMBER_LENGTH && text.length > value.length;
+    setOverflow(tooLong);
+    if (tooLong) return;
+    setTyping(true);
+    onChange(text);
+  };
+
+  const leave = (): void => {
+    setTyping(false);
+    setOverflow(false);
+    if (problem?.kind === 'locked') lock.openOnce(`${problem.value} ${problem.unit}`);
+  };
+
+  const changeSign = (): void => {
+    change(toggleSign(value));
+    input.current?.focus();
+  };
+
+  const due = problem?.kind === 'empty' ? submitted : !typing;
+  const shown: FieldProblem | undefined = overflow ? { kind: 'tooLong' } : due ? problem : undefined;
+  const range = limit && rangeText(voice, limit.range, limit.unit);
+  const signLabel = voice.t('common.changeSign', { field: field.label });
+  return (
+    <TextField
+      {...field}
+      ref={input}
+      value={value}
+      inputMode="decimal"
+      style={styles.figures}
+      contentStyle={styles.content}
+      hint={hint ?? range}
+      error={shown && problemText(voice, shown, range)}
+      onChangeText={change}
+      onBlur={leave}
+      button={
+        limit &&
+        limit.range.min < 0 && (
+          <View {...KEEP_FOCUS}>
+            <IconAction
+              testID={`${field.testID}-sign`}
+              icon="plus-minus-variant"
+              mode="outlined"
+              label={signLabel}
+              onPress={changeSign}
+            />
+          </View>
+        )
+      }
+    >
+      {shown?.kind === 'ambiguous' && (
+        <ActionRow>
+          {shown.readings.map((reading) => (
+            <Action key={reading} onPress={() => onChange(reading)}>
+              {reading}
+            </Action>
+          ))}
+        </ActionRow>
+      )}
+    </TextField>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { fontSize: 22 },
+  content: { ...STRONG, ...TABULAR },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Fact } from '../../api/wording';
+import { RADIUS_DP, SPACE, STRONG, TABULAR, useColors } from './theme';
+
+interface Props {
+  title: string;
+  testID?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, testID, actions, children }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <View
+      testID={testID}
+      style={[styles.section, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+    >
+      <View style={styles.header}>
+        <Text variant="titleMedium" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Labels on the left, figures on the right. A long figure drops to a line of its own. */
+export function Facts({ facts, strong }: { facts: Fact[]; strong?: boolean }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.facts}>
+      {facts.map(({ name, label, text }) => (
+        <View key={name} style={styles.fact}>
+          <Text style={[styles.label, { color: colors.onSurfaceVariant }]}>{label}</Text>
+          <Text
+            testID={`shown-${name}`}
+            variant="bodyLarge"
+            selectable
+            style={[styles.figure, strong && STRONG]}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { borderWidth: 1, borderRadius: RADIUS_DP, padding: SPACE.m, gap: SPACE.s },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  actions: { flexDirection: 'row', margin: -SPACE.m, marginLeft: 0 },
+  facts: { gap: 2 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.m,
+  },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  figure: { ...TABULAR, maxWidth: '100%', textAlign: 'right' },
+});

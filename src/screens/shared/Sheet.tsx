@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Action, ActionRow, IconAction } from './buttons';
+import { RADIUS_DP, SPACE, useColors } from './theme';
+
+interface Props {
+  testID: string;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The app's one dialog. Unlike Paper's it holds the keyboard's focus and closes on Escape. */
+export function Sheet({ testID, title, onClose, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const look = { backgroundColor: useColors().surface, marginTop: top, marginBottom: bottom };
+  return (
+    <Modal
+      isVisible
+      animationIn="fadeIn"
+      animationInTiming={100}
+      backdropTransitionInTiming={100}
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+    >
+      <View testID={testID} style={[styles.sheet, look]}>
+        <View style={styles.header}>
+          <Text variant="titleMedium" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconAction testID="close-dialog" icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+export function ConfirmDelete(props: {
+  question: string;
+  onDelete: () => void;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const confirm = (): void => {
+    props.onClose();
+    props.onDelete();
+  };
+  return (
+    <Sheet testID="confirm" title={props.question} onClose={props.onClose}>
+      <ActionRow>
+        <Action testID="cancel-delete" onPress={props.onClose}>
+          {t('common.cancel')}
+        </Action>
+        <Action testID="confirm-delete" mode="contained" buttonColor={colors.error} onPress={confirm}>
+          {t('common.delete')}
+        </Action>
+      </ActionRow>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1, width: '100%', maxWidth: 440, alignSelf: 'center', borderRadius: RADIUS_DP },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.l },
+  title: { flex: 1, paddingVertical: SPACE.s },
+  content: { padding: SPACE.l, paddingTop: 0, gap: SPACE.m },
+});

@@ -1,0 +1,60 @@
+// The `app` fixture: the exported web build, driven as a user would. It fails a test on any page error,
+// and on any request that would leave localhost.
+import { test as base, expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+export { expect };
+
+function driver(page) {
+  // Screens lower in the stack stay mounted, but hidden.
+  const at = (testID) => page.getByTestId(testID).filter({ visible: true });
+  const app = {
+    page,
+    at,
+    text: (text) => page.getByText(text).filter({ visible: true }),
+    async tap(...testIDs) {
+      for (const testID of testIDs) await at(testID).click();
+    },
+    async fill(fields) {
+      for (const [testID, text] of Object.entries(fields)) await at(testID).fill(String(text));
+    },
+    pick: (name, value) => app.tap(`${name}-picker`, `${name}-${value}`),
+    /** Opens Home. `stored` maps storage keys to the text that they hold before the first start. */
+    async open(stored) {
+      if (stored) {
+        await page.goto('/metadata.json');
+        await page.evaluate((entries) => Object.assign(localStorage, entries) && undefined, stored);
+      }
+      await page.goto('/');
+      await expect(at('open-vcf')).toBeVisible();
+    },
+    stored: () => page.evaluate(() => ({ ...localStorage })),
+    async download(testID = 'export-csv') {
+      const [file] = await Promise.all([page.waitForEvent('download'), app.tap(testID)]);
+      return { name: file.suggestedFilename(), content: readFileSync(await file.path(), 'utf8') };
+    },
+    async addRun(run) {
+      await app.tap('add-run');
+      await app.fill(run);
+      await app.tap('save-run');
+      await expect(at('run-editor')).toBeHidden();
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  app: async ({ page, context }, provide) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(`Page error: ${error.message}`));
+    await context.route(
+      ({ hostname }) => hostname !== 'localhost',
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provide(driver(page));
+    expect(faults).toEqual([]);
+  },
+});
