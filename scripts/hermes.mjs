@@ -11,7 +11,14 @@ const BINARIES = { linux: 'linux64-bin/hermes', darwin: 'osx-bin/hermes', win32:
 export const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
 
 function bundle(entry, options) {
-  const settings = { bundle: true, write: false, format: 'iife', target: 'es2019', loader: { '.csv': 'text' } };
+  const settings = {
+    bundle: true,
+    write: false,
+    format: 'iife',
+    target: 'es2019',
+    supported: { 'async-await': false },
+    loader: { '.csv': 'text' },
+  };
   return buildSync({ entryPoints: [entry], ...settings, ...options }).outputFiles[0].text;
 }
 

@@ -15,6 +15,8 @@ import {
 import { CUBICAL_COEF_PER_C, RUN_READINGS, type ProvingHeader, type Run, type RunReading } from './proving';
 
 export const MAX_NAME_LENGTH = 40;
+/** Past the limit, so that a long name gets a message instead of being cut short unseen. */
+export const NAME_FIELD_LENGTH = 2 * MAX_NAME_LENGTH;
 export const MAX_RUNS = 20;
 export const PROVER_RANGE_L: Range = { min: 0.001, max: VOLUME_RANGE.max };
 export const COEF_RANGE_PER_C: Range = { min: 0, max: 0.001 };

@@ -66,10 +66,12 @@ export const GROUPS = {
 const IPTS68 = [-0.148759, -0.267408, 1.08076, 1.269056, -4.089591, -1.871251, 7.438081, -3.536296];
 const BASE_IPTS68_F = 60.0068749;
 
-const MAX_STEPS = 50;
 const CONVERGED_KG_M3 = 1e-6;
-/** α jumps slightly at band edges, so a density that falls in the jump never converges further. */
+const STRICT_STEPS = 50;
+/** α jumps slightly at band edges, so a density that falls in the jump bounces across it for ever. */
 const BAND_EDGE_MISS_KG_M3 = 1e-4;
+/** Above 275 °F one side of that bounce misses by more, so a few more steps wait for the near side. */
+const MAX_STEPS = 60;
 
 export interface Temperature {
   /** t − 60 °F on today's scale, ITS-90. */
@@ -123,7 +125,7 @@ export function solveLiquid(
   for (let step = 0; ; step++) {
     const factor = ctl(alphaPerF, rise68F);
     const missKgM3 = observedKgM3 - rho * factor;
-    const allowedKgM3 = step < MAX_STEPS ? CONVERGED_KG_M3 : BAND_EDGE_MISS_KG_M3;
+    const allowedKgM3 = step < STRICT_STEPS ? CONVERGED_KG_M3 : BAND_EDGE_MISS_KG_M3;
     if (missKgM3 < allowedKgM3 && missKgM3 > -allowedKgM3) return { density60KgM3: rho, alphaPerF, band };
     if (step === MAX_STEPS) return null;
     const expansion = alphaPerF * riseF;

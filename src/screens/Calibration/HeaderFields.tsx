@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import {
   COEF_RANGE_PER_C,
   densityLimit,
-  MAX_NAME_LENGTH,
+  NAME_FIELD_LENGTH,
   PROVER_RANGE_L,
   type HeaderForm,
   type HeaderProblems,
@@ -17,9 +17,6 @@ import { NumberField, type NumberFieldProps } from '../shared/NumberField';
 import { problemText } from '../shared/problemText';
 import { TextField } from '../shared/TextField';
 
-/** Past the limit, so that a long name gets a message instead of being cut short unseen. */
-export const NAME_FIELD_LENGTH = 2 * MAX_NAME_LENGTH;
-
 interface Props {
   form: HeaderForm;
   problems: HeaderProblems;
@@ -30,7 +27,9 @@ interface Props {
 export function HeaderFields({ form, problems, submitted, onChange }: Props): ReactNode {
   const voice = useVoice();
   const { t, mark } = voice;
-  const number = (name: 'densityValue' | 'proverNominalL' | 'proverCubicalCoefPerC'): Omit<NumberFieldProps, 'label' | 'limit'> => ({
+  const number = (
+    name: 'densityValue' | 'proverNominalL' | 'proverCubicalCoefPerC',
+  ): Omit<NumberFieldProps, 'label' | 'limit'> => ({
     testID: name,
     value: form[name],
     problem: problems[name],

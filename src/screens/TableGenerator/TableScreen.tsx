@@ -1,38 +1,22 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { isGridLocked } from '../../api/gridForm';
 import { generateTable, type Grid } from '../../api/petroleum';
 import { fitsInText, tableCsv, tableText, TEXT_LIMIT } from '../../api/reports/table';
-import { inputLabel, outputLabel, tableName } from '../../api/wording';
+import { tableName } from '../../api/wording';
 import { Action, ActionRow, IconAction } from '../shared/buttons';
 import { useReadContext, useVoice } from '../shared/context';
 import { EmptyState, Hint } from '../shared/messages';
 import { useAppNavigation, type ScreenProps } from '../shared/routes';
 import { Body, Screen, useLandscape } from '../shared/Screen';
-import { MAX_FONT_SCALE, PANEL, SPACE, STRONG, useColors } from '../shared/theme';
+import { SPACE, useColors } from '../shared/theme';
 import { useExport } from '../shared/useExport';
+import { Caption } from './Caption';
 import { CellDetails } from './CellDetails';
 import { GoToRow } from './GoToRow';
 import { GridView, type GridHandle, type Selection } from './GridView';
 
 const SIDE_PANEL_DP = 280;
-
-function Caption({ grid: { table, inputs }, note }: { grid: Grid; note: string | false }): ReactNode {
-  const voice = useVoice();
-  return (
-    <Text
-      testID="grid-caption"
-      variant="bodySmall"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={styles.caption}
-    >
-      <Text style={styles.output}>{outputLabel(voice, table)}</Text>
-      {`  ↓\u00a0${inputLabel(voice, table, inputs.row)}  →\u00a0${inputLabel(voice, table, inputs.col)}`}
-      {note && `\n${note}`}
-    </Text>
-  );
-}
 
 function OpenTable({ grid }: { grid: Grid }): ReactNode {
   const voice = useVoice();
@@ -61,7 +45,7 @@ function OpenTable({ grid }: { grid: Grid }): ReactNode {
     setSelection({ row });
   };
   const cell = selection?.col !== undefined && { row: selection.row, col: selection.col };
-  // In landscape height is scarce: exports move to the header, and the panel to the side.
+  // When height is scarce the exports move to the header, where upright they leave room for the id alone.
   const footer = !landscape && !cell && !searching;
 
   const actions = (
@@ -78,7 +62,7 @@ function OpenTable({ grid }: { grid: Grid }): ReactNode {
     </>
   );
   return (
-    <Screen title={tableName(voice, grid.table)} actions={actions}>
+    <Screen title={footer || landscape ? tableName(voice, grid.table) : grid.table.id} actions={actions}>
       <Caption grid={grid} note={landscape && tooBigForText} />
       <View style={[styles.fill, landscape && styles.sideBySide]}>
         <View style={styles.fill}>
@@ -138,13 +122,6 @@ export function TableScreen({ route: { params: request } }: ScreenProps<'table'>
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  caption: {
-    backgroundColor: PANEL.display,
-    color: PANEL.muted,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.xs,
-  },
-  output: { ...STRONG, color: PANEL.accent },
   below: { flexGrow: 0, maxHeight: '60%', borderTopWidth: 1 },
   beside: { flexGrow: 0, width: SIDE_PANEL_DP, borderLeftWidth: 1 },
   panel: { padding: SPACE.s, paddingHorizontal: SPACE.m, gap: SPACE.xs },

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { FREE_RANGES } from '../../api/access';
 import { rangeText } from '../../api/wording';
 import { Action, ActionRow } from './buttons';
 import { useVoice } from './context';
 import { useAppNavigation } from './routes';
 import { Sheet } from './Sheet';
-import { STRONG, TABULAR } from './theme';
+import { SPACE, STRONG, TABULAR, TOUCH_DP, useColors } from './theme';
 
 interface LockNotice {
   /** For a tap on a lock. */
@@ -21,6 +21,21 @@ const LockContext = createContext<LockNotice | null>(null);
 
 export function useLockNotice(): LockNotice {
   return use(LockContext)!;
+}
+
+/** Under a field whose value is locked. It is no error, so it is not red. */
+export function LockLine({ testID, text }: { testID: string; text: string }): ReactNode {
+  const color = useColors().primary;
+  return (
+    <TouchableRipple testID={testID} role="button" onPress={useLockNotice().open}>
+      <View style={styles.line}>
+        <Icon source="lock" size={20} color={color} />
+        <Text variant="bodySmall" style={[styles.lineText, { color }]}>
+          {text}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
 }
 
 function LockModal({ onClose }: { onClose: () => void }): ReactNode {
@@ -77,3 +92,8 @@ export function LockNoticeProvider({ children }: { children: ReactNode }): React
     </LockContext>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: TOUCH_DP },
+  lineText: { flex: 1 },
+});

@@ -6,7 +6,7 @@ import type { Limit } from '../../api/petroleum';
 import { rangeText } from '../../api/wording';
 import { Action, ActionRow, IconAction } from './buttons';
 import { useVoice } from './context';
-import { useLockNotice } from './LockNotice';
+import { LockLine, useLockNotice } from './LockNotice';
 import { problemText } from './problemText';
 import { TextField } from './TextField';
 import { STRONG, TABULAR } from './theme';
@@ -76,6 +76,8 @@ export function NumberField({
   const due = problem?.kind === 'empty' ? submitted : !typing;
   const shown: FieldProblem | undefined = overflow ? { kind: 'tooLong' } : due ? problem : undefined;
   const range = limit && rangeText(voice, limit.range, limit.unit);
+  const message = shown && problemText(voice, shown, range);
+  const locked = shown?.kind === 'locked' && message;
   const signLabel = voice.t('common.changeSign', { field: field.label });
   return (
     <TextField
@@ -85,8 +87,8 @@ export function NumberField({
       inputMode="decimal"
       style={styles.figures}
       contentStyle={styles.content}
-      hint={hint ?? range}
-      error={shown && problemText(voice, shown, range)}
+      hint={locked ? undefined : (hint ?? range)}
+      error={locked ? undefined : message}
       onChangeText={change}
       onBlur={leave}
       button={
@@ -104,6 +106,7 @@ export function NumberField({
         )
       }
     >
+      {locked && <LockLine testID={`${field.testID}-lock`} text={locked} />}
       {shown?.kind === 'ambiguous' && (
         <ActionRow>
           {shown.readings.map((reading) => (

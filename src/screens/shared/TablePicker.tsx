@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { TABLES, type TableId, type TableKind } from '../../api/petroleum';
-import { baseName, inputLabel, tableName } from '../../api/wording';
+import { inputLabel, tableName } from '../../api/wording';
 import { Picker } from './choices';
 import { useVoice } from './context';
 
@@ -18,7 +18,7 @@ export function TablePicker({ kind, value, onChange }: Props): ReactNode {
       TABLES.filter((table) => !kind || table.kind === kind).map((table) => ({
         value: table.id,
         label: tableName(voice, table),
-        detail: `${inputLabel(voice, table, 'value')} · ${baseName(voice, table.base)}`,
+        detail: inputLabel(voice, table, 'value'),
       })),
     [kind, voice],
   );
