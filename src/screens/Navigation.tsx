@@ -49,7 +49,7 @@ function Tabs(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 13, lineHeight: 18 },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 18 },
         tabBarStyle: { height: TAB_BAR_DP + bottom },
       }}
     >

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { gridFormFor, readGridForm } from '../../src/api/gridForm';
 import { calculate, generateTable, limitOf, nearestIndex, TABLES } from '../../src/api/petroleum';
 

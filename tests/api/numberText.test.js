@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatInput, formatNumber, parseNumber, toggleSign } from '../../src/api/numberText';
 
 const marks = fc.constantFrom('.', ',');

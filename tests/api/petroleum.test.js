@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BASES, calculate, calculateUnrounded, limitOf, TABLE_BY_ID, TABLES } from '../../src/api/petroleum';
 import { observedDensity, oracle } from '../reference/oracle';
 

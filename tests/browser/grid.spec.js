@@ -22,7 +22,7 @@ for (const [width, height] of [
     await page.setViewportSize({ width, height });
     const box = (testID) => app.at(testID).boundingBox();
     for (const row of [500, 1000, 1500, 1999]) {
-      await app.at('grid').evaluate((grid, top) => grid.scrollTo(1e6, top), row * 48);
+      await app.at('grid').evaluate((grid, top) => grid.scroll(1e6, top), row * 48);
       await expect(app.at(`cell-${row}-19`)).toBeInViewport();
       expect(await app.at('grid-row').count()).toBeLessThanOrEqual(150);
     }

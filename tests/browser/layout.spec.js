@@ -23,7 +23,7 @@ function findFaults() {
   );
 }
 
-// 246 dp is 320 dp with everything 1.3 times as large, which is as far as unwrappable text grows.
+// 246 dp is 320 dp with everything 1.3 times as large: a browser's stand-in for large text.
 const SCREENS = [
   ...LANGUAGE_CODES.map((locale) => [locale, 320, 640]),
   ['en', 246, 520],
@@ -50,6 +50,7 @@ test('the result stays in view above a keyboard', async ({ app, page }) => {
   await app.open();
   await app.tap('open-vcf');
   await app.fill({ value: 50, temperature: 80, volume: '999999999999.999' });
+  await app.at('volume').evaluate((field) => field.scrollIntoView());
   for (const testID of ['result-vcf', 'result-volume', 'volume'])
-    await expect(app.at(testID)).toBeInViewport({ ratio: 0.5 });
+    await expect(app.at(testID)).toBeInViewport({ ratio: 0.95 });
 });

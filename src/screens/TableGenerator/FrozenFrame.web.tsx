@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import type { FrameProps } from './frame';
 
@@ -6,7 +6,14 @@ import type { FrameProps } from './frame';
 const STICKY = { position: 'sticky', left: 0 } as unknown as ViewStyle;
 const BOTH_WAYS = { overflowX: 'auto' } as ViewStyle;
 
-export function FrozenFrame({ widthDp, heading, list }: FrameProps): ReactNode {
+export function FrozenFrame({ ref, rows, widthDp, heading, list }: FrameProps): ReactNode {
+  useImperativeHandle(ref, () => ({
+    scroll(to) {
+      const scroller: HTMLElement = rows.current?.getScrollableNode();
+      const { x, y } = to({ x: scroller.scrollLeft, y: scroller.scrollTop });
+      scroller.scroll(x, y);
+    },
+  }));
   return list(STICKY, {
     ListHeaderComponent: heading(STICKY),
     stickyHeaderIndices: [0],

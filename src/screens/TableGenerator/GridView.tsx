@@ -1,11 +1,11 @@
 import { memo, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { Animated, FlatList, Text, View } from 'react-native';
+import { Animated, FlatList, Text, View, type LayoutChangeEvent } from 'react-native';
 import { formatRounded } from '../../api/numberText';
 import type { Grid } from '../../api/petroleum';
 import { cornerText, headingText } from '../../api/reports/table';
 import { NO_VALUE, type Voice } from '../../api/wording';
 import { useVoice } from '../shared/context';
-import type { PinStyle } from './frame';
+import type { FrameHandle, PinStyle } from './frame';
 import { FrozenFrame } from './FrozenFrame';
 import { useGridLook, type GridLook } from './gridLook';
 
@@ -96,32 +96,47 @@ interface Props {
 export function GridView({ grid, selection, onSelect, ref }: Props): ReactNode {
   const voice = useVoice();
   const look = useGridLook(grid);
-  const list = useRef<FlatList>(null);
-  const { rowDp } = look;
+  const rows = useRef<FlatList>(null);
+  const frame = useRef<FrameHandle>(null);
+  const { rowDp, firstDp, cellDp } = look;
   useImperativeHandle(ref, () => ({
-    scrollToRow: (row) => list.current?.scrollToOffset({ offset: row * rowDp, animated: false }),
+    scrollToRow: (row) => frame.current?.scroll(({ x }) => ({ x, y: row * rowDp })),
   }));
+  // A cell's details take room from the grid, and must not take the cell's.
+  const keepCellInView = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (selection?.col === undefined || layout.height === 0) return;
+    const right = firstDp + (selection.col + 1) * cellDp;
+    const bottom = (selection.row + 2) * rowDp;
+    frame.current?.scroll(({ x, y }) => ({
+      x: Math.max(x, right - layout.width),
+      y: Math.max(y, bottom - layout.height),
+    }));
+  };
   const line = { grid, look, voice, litCol: selection?.col };
   return (
-    <FrozenFrame
-      widthDp={look.widthDp}
-      heading={(pin) => <Headings {...line} pin={pin} />}
-      list={(pin, frameProps) => (
-        <FlatList
-          {...frameProps}
-          ref={list}
-          testID="grid"
-          data={grid.cells}
-          keyExtractor={(_, row) => String(row)}
-          getItemLayout={(_, index) => ({ index, length: rowDp, offset: index * rowDp })}
-          initialNumToRender={16}
-          windowSize={4}
-          keyboardShouldPersistTaps="handled"
-          renderItem={({ index }) => (
-            <Row {...line} pin={pin} row={index} lit={index === selection?.row} onSelect={onSelect} />
-          )}
-        />
-      )}
-    />
+    <View style={look.styles.fill} onLayout={keepCellInView}>
+      <FrozenFrame
+        ref={frame}
+        rows={rows}
+        widthDp={look.widthDp}
+        heading={(pin) => <Headings {...line} pin={pin} />}
+        list={(pin, frameProps) => (
+          <FlatList
+            {...frameProps}
+            ref={rows}
+            testID="grid"
+            data={grid.cells}
+            keyExtractor={(_, row) => String(row)}
+            getItemLayout={(_, index) => ({ index, length: rowDp, offset: index * rowDp })}
+            initialNumToRender={16}
+            windowSize={4}
+            keyboardShouldPersistTaps="handled"
+            renderItem={({ index }) => (
+              <Row {...line} pin={pin} row={index} lit={index === selection?.row} onSelect={onSelect} />
+            )}
+          />
+        )}
+      />
+    </View>
   );
 }

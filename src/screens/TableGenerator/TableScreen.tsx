@@ -65,9 +65,7 @@ function OpenTable({ grid }: { grid: Grid }): ReactNode {
     <Screen title={footer || landscape ? tableName(voice, grid.table) : grid.table.id} actions={actions}>
       <Caption grid={grid} note={landscape && tooBigForText} />
       <View style={[styles.fill, landscape && styles.sideBySide]}>
-        <View style={styles.fill}>
-          <GridView ref={view} grid={grid} selection={selection} onSelect={setSelection} />
-        </View>
+        <GridView ref={view} grid={grid} selection={selection} onSelect={setSelection} />
         {(footer || cell || searching) && (
           <ScrollView
             keyboardShouldPersistTaps="handled"

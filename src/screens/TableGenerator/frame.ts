@@ -1,11 +1,23 @@
-import type { ReactElement } from 'react';
-import type { Animated, FlatListProps, ViewStyle } from 'react-native';
+import type { ReactElement, Ref, RefObject } from 'react';
+import type { Animated, FlatList, FlatListProps, ViewStyle } from 'react-native';
 
 /** Holds a row's first cell at the left edge while the grid scrolls sideways. */
 export type PinStyle = Animated.WithAnimatedValue<ViewStyle>;
 
+export interface OffsetDp {
+  x: number;
+  y: number;
+}
+
+export interface FrameHandle {
+  scroll(to: (now: OffsetDp) => OffsetDp): void;
+}
+
 /** What `FrozenFrame` takes on both platforms. Each has one scroller per axis, so nothing can drift. */
 export interface FrameProps {
+  ref: Ref<FrameHandle>;
+  /** The list that `list` renders. */
+  rows: RefObject<FlatList | null>;
   widthDp: number;
   heading: (pin: PinStyle) => ReactElement;
   list: (pin: PinStyle, props: Partial<FlatListProps<unknown>>) => ReactElement;

@@ -15,8 +15,10 @@ const CORNER_CHARS = 6;
 
 export interface GridLook {
   rowDp: number;
+  firstDp: number;
+  cellDp: number;
   widthDp: number;
-  styles: Record<'row' | 'band' | 'lit' | 'pinned' | 'headings', ViewStyle> &
+  styles: Record<'fill' | 'row' | 'band' | 'lit' | 'pinned' | 'headings', ViewStyle> &
     Record<'cell' | 'chosen' | 'heading' | 'rowHeading' | 'litHeading' | 'corner', TextStyle>;
 }
 
@@ -39,6 +41,7 @@ export function useGridLook({ axes }: Grid): GridLook {
     const cellDp = Math.max(fit(Math.max(CELL_CHARS, headingChars(axes.col))) - SPACE.s, shareDp);
     const text = { ...TABULAR, fontSize, lineHeight: rowDp, height: rowDp };
     const styles = StyleSheet.create({
+      fill: { flex: 1 },
       row: { flexDirection: 'row', height: rowDp, backgroundColor: colors.surface },
       band: { backgroundColor: colors.background },
       lit: { backgroundColor: colors.primaryContainer },
@@ -51,6 +54,6 @@ export function useGridLook({ axes }: Grid): GridLook {
       litHeading: { backgroundColor: PANEL.accent, color: PANEL.display },
       corner: { ...REGULAR, fontSize: 13 * fontScale, textAlign: 'center', color: PANEL.muted },
     });
-    return { rowDp, widthDp: firstDp + count * cellDp, styles };
+    return { rowDp, firstDp, cellDp, widthDp: firstDp + count * cellDp, styles };
   }, [axes, colors, fontScale, left, right, width]);
 }

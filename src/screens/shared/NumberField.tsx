@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import type { FieldProblem } from '../../api/fields';
 import { isBeginning, MAX_NUMBER_LENGTH, toggleSign } from '../../api/numberText';
 import type { Limit } from '../../api/petroleum';
 import { rangeText } from '../../api/wording';
+import { KEEP_FOCUS } from './browserInput';
 import { Action, ActionRow, IconAction } from './buttons';
 import { useVoice } from './context';
 import { LockLine, useLockNotice } from './LockNotice';
@@ -13,9 +14,6 @@ import { STRONG, TABULAR } from './theme';
 
 /** Long enough that "8" on the way to "835" does not flash red. */
 const PAUSE_MS = 900;
-
-/** In a browser, pressing ± would otherwise count as leaving the field. */
-const KEEP_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 
 export interface NumberFieldProps {
   testID: string;
@@ -98,7 +96,7 @@ export function NumberField({
             <IconAction
               testID={`${field.testID}-sign`}
               icon="plus-minus-variant"
-              mode="outlined"
+              mode="contained-tonal"
               label={signLabel}
               onPress={changeSign}
             />

@@ -49,7 +49,6 @@ export function ConfirmDelete(props: {
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const confirm = (): void => {
     props.onClose();
     props.onDelete();
@@ -60,7 +59,7 @@ export function ConfirmDelete(props: {
         <Action testID="cancel-delete" onPress={props.onClose}>
           {t('common.cancel')}
         </Action>
-        <Action testID="confirm-delete" mode="contained" buttonColor={colors.error} onPress={confirm}>
+        <Action testID="confirm-delete" mode="destructive" onPress={confirm}>
           {t('common.delete')}
         </Action>
       </ActionRow>

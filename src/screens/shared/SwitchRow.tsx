@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { pressOnSpace } from './browserInput';
 import { SPACE, TOUCH_DP, useColors } from './theme';
 
 interface Props {
@@ -19,7 +20,7 @@ export function SwitchRow({ testID, label, value, onChange }: Props): ReactNode 
       role="switch"
       aria-checked={value}
       aria-label={label}
-      onPress={() => onChange(!value)}
+      {...pressOnSpace(() => onChange(!value))}
     >
       <View style={styles.row}>
         <Text variant="bodyLarge" style={styles.label}>

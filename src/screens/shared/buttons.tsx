@@ -1,29 +1,63 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from 'react-native-paper';
-import { MAX_FONT_SCALE, PANEL, RADIUS_DP, SPACE, TOUCH_DP } from './theme';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { PANEL, RADIUS_DP, SPACE, TOUCH_DP, useColors } from './theme';
 
-/** Paper's button at a thumb's size. */
-export function Action({ style, ...props }: ComponentProps<typeof Button>): ReactNode {
+interface ActionProps {
+  testID?: string;
+  mode?: 'contained' | 'destructive' | 'outlined' | 'text';
+  icon?: string;
+  disabled?: boolean;
+  loading?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+  children: string;
+}
+
+/** In place of Paper's button, which is 40 dp high and cuts its label off rather than wrap it. */
+export function Action({
+  mode = 'outlined',
+  icon,
+  loading,
+  style,
+  children,
+  ...press
+}: ActionProps): ReactNode {
+  const colors = useColors();
+  const fill = mode === 'contained' ? colors.primary : mode === 'destructive' ? colors.error : undefined;
+  const color = press.disabled ? colors.onSurfaceDisabled : fill ? colors.onPrimary : colors.primary;
+  const look = {
+    backgroundColor: fill && (press.disabled ? colors.surfaceDisabled : fill),
+    borderColor: press.disabled ? colors.surfaceDisabled : colors.outline,
+    borderWidth: mode === 'outlined' ? 1 : 0,
+  };
   return (
-    <Button
-      mode="outlined"
-      compact
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      contentStyle={styles.content}
-      style={[styles.action, style]}
-      {...props}
-    />
+    <View style={[styles.action, look, style]}>
+      <TouchableRipple {...press} role="button" style={styles.target}>
+        <View style={styles.content}>
+          {loading ? <ActivityIndicator size={18} /> : icon && <Icon source={icon} size={18} color={color} />}
+          <Text variant="labelLarge" style={[styles.label, { color }]}>
+            {children}
+          </Text>
+        </View>
+      </TouchableRipple>
+    </View>
   );
 }
 
 type IconActionProps = ComponentProps<typeof IconButton> & { label: string; onPanel?: boolean };
 
-export function IconAction({ label, onPanel, style, ...props }: IconActionProps): ReactNode {
-  const theme = onPanel
-    ? { colors: { onSurfaceVariant: PANEL.text, onSurfaceDisabled: PANEL.disabled } }
-    : undefined;
-  return <IconButton accessibilityLabel={label} theme={theme} style={[styles.icon, style]} {...props} />;
+const ON_PANEL = { colors: { onSurfaceVariant: PANEL.text, onSurfaceDisabled: PANEL.disabled } };
+
+export function IconAction({ label, onPanel, ...props }: IconActionProps): ReactNode {
+  return (
+    <IconButton
+      accessibilityLabel={label}
+      theme={onPanel ? ON_PANEL : undefined}
+      style={styles.icon}
+      {...props}
+    />
+  );
 }
 
 /** Side by side where the labels fit, else one above the other. */
@@ -32,8 +66,16 @@ export function ActionRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, maxWidth: '100%' },
-  content: { minHeight: TOUCH_DP, paddingHorizontal: SPACE.xs },
+  action: { flexGrow: 1, maxWidth: '100%', borderRadius: RADIUS_DP },
+  target: {
+    flexGrow: 1,
+    minHeight: TOUCH_DP,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
+  label: { flexShrink: 1, textAlign: 'center' },
   icon: { width: TOUCH_DP, height: TOUCH_DP, margin: 0, borderRadius: RADIUS_DP },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
 });

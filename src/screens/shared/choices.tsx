@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { pressOnSpace } from './browserInput';
 import { Hint } from './messages';
 import { Sheet } from './Sheet';
 import { FieldLabel } from './TextField';
@@ -39,7 +40,7 @@ function OptionButtons<Value extends string>(
         role="radio"
         aria-checked={checked}
         style={[styles.option, look, props.style]}
-        onPress={() => props.onChange(value)}
+        {...pressOnSpace(() => props.onChange(value))}
       >
         <View>
           <Text variant="bodyLarge" style={checked && STRONG}>
@@ -121,7 +122,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   boxed: box,
-  inRow: { ...box, flexGrow: 1, maxWidth: '100%', alignItems: 'center' },
+  inRow: { ...box, flexGrow: 1, minWidth: TOUCH_DP, maxWidth: '100%', alignItems: 'center' },
   chosen: { flexDirection: 'row', alignItems: 'center' },
   chosenText: { flex: 1 },
 });

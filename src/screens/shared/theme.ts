@@ -6,7 +6,7 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const TOUCH_DP = 48;
 export const RADIUS_DP = 4;
 export const MAX_CONTENT_DP = 640;
-/** For text that cannot wrap, or that must leave room for the fields. */
+/** For headers and readouts, which must leave room for the fields. */
 export const MAX_FONT_SCALE = 1.3;
 
 /** Barlow has Latin letters only. Phones fall back to the system's font by themselves. */
