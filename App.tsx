@@ -1,9 +1,10 @@
 import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { randomUUID } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
 import { createLocalBilling } from './src/api/billing';
 import { readDeviceLocale } from './src/api/device/locale';
 import { isOnline } from './src/api/device/network';
@@ -20,7 +21,8 @@ const services: Services = {
   billing: createLocalBilling({ stored: () => selectEntitlement(store.getState()), nowMs, isOnline }),
   exporter: deviceExporter,
   locale: readDeviceLocale(),
-  newId: randomUUID,
+  // Not randomUUID, which browsers withhold from a page served over plain HTTP.
+  newId: () => uuid({ random: getRandomBytes(16) }),
   nowMs,
 };
 

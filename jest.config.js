@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULES = 'react-redux|@reduxjs/toolkit|immer';
+const ES_MODULES = 'react-redux|@reduxjs/toolkit|immer|uuid';
 
 const project = (platform, testMatch) => ({
   displayName: platform,

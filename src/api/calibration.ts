@@ -5,7 +5,7 @@ import { formatNumber, type DecimalMark } from './numberText';
 import {
   findTable,
   limitOf,
-  temperatureLimit,
+  TEMPERATURE_LIMITS,
   USUAL_INPUT,
   within,
   type Base,
@@ -21,16 +21,14 @@ export const MAX_RUNS = 20;
 export const PROVER_RANGE_L: Range = { min: 0.001, max: VOLUME_RANGE.max };
 export const COEF_RANGE_PER_C: Range = { min: 0, max: 0.001 };
 
-const CELSIUS = temperatureLimit('C');
-
 /** Temperatures are inputs of the standard; volumes only have a range. */
 export const RUN_RULES: Record<RunReading, Limit | Range> = {
   meterStart: VOLUME_RANGE,
   meterEnd: VOLUME_RANGE,
-  meterTempC: CELSIUS,
+  meterTempC: TEMPERATURE_LIMITS.C,
   proverReading: PROVER_RANGE_L,
-  proverLiquidTempC: CELSIUS,
-  proverShellTempC: CELSIUS,
+  proverLiquidTempC: TEMPERATURE_LIMITS.C,
+  proverShellTempC: TEMPERATURE_LIMITS.C,
 };
 
 type HeaderNumber = 'densityValue' | 'proverNominalL' | 'proverCubicalCoefPerC';

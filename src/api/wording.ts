@@ -1,6 +1,6 @@
 // Names, units and ranges in the user's language, shared by the screens and the reports.
 import type { TFunction } from 'i18next';
-import { formatInput, formatNumber, type DecimalMark } from './numberText';
+import { formatNumber, type DecimalMark } from './numberText';
 import {
   BASES,
   DECIMALS,
@@ -55,10 +55,6 @@ export function vcfLabel(voice: Voice, base: Base): string {
 export function outputLabel(voice: Voice, table: Table): string {
   if (table.kind === 'vcf') return vcfLabel(voice, table.base);
   return withUnit(voice.t(`quantity.atBase.${table.input}`), voice.t(`unit.${table.input}`));
-}
-
-export function quantityText({ t, mark }: Voice, value: number, unit: Unit): string {
-  return `${formatInput(value, mark, DECIMALS[unit])} ${t(`unit.${unit}`)}`;
 }
 
 export function rangeText({ t, mark }: Voice, range: Range, unit?: Unit): string {

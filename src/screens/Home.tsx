@@ -14,17 +14,49 @@ interface TileProps {
   icon: string;
   title: string;
   hint: string;
-  /** The calculators list their tables, and stand out from the other tools. */
-  kind?: TableKind;
   route: TableKind | 'generator' | 'calibrations' | 'converter' | 'premium';
 }
+
+const TOOLS = [
+  { testID: 'open-vcf', route: 'vcf', icon: 'barrel', title: 'calculator.vcf', hint: 'home.vcfHint' },
+  {
+    testID: 'open-correction',
+    route: 'correction',
+    icon: 'thermometer-water',
+    title: 'calculator.correction',
+    hint: 'home.correctionHint',
+  },
+  {
+    testID: 'open-generator',
+    route: 'generator',
+    icon: 'table-large',
+    title: 'generator.title',
+    hint: 'home.generatorHint',
+  },
+  {
+    testID: 'open-calibration',
+    route: 'calibrations',
+    icon: 'gauge',
+    title: 'calibration.title',
+    hint: 'home.calibrationHint',
+  },
+  {
+    testID: 'open-converter',
+    route: 'converter',
+    icon: 'swap-horizontal',
+    title: 'converter.title',
+    hint: 'home.converterHint',
+  },
+] as const;
 
 function tableNumbers(kind: TableKind): string {
   const numbers = TABLES.filter((table) => table.kind === kind).map(({ id }) => parseInt(id, 10));
   return [...new Set(numbers)].join(' · ');
 }
 
-function Tile({ testID, icon, title, hint, kind, route }: TileProps): ReactNode {
+function Tile({ testID, icon, title, hint, route }: TileProps): ReactNode {
+  // The calculators list their tables, and stand out from the other tools.
+  const kind = route === 'vcf' || route === 'correction' ? route : undefined;
   const colors = useColors();
   const navigation = useAppNavigation();
   const look = kind
@@ -70,43 +102,9 @@ export function Home(): ReactNode {
   return (
     <Screen tab title={t('appName')}>
       <Body>
-        <Tile
-          testID="open-vcf"
-          route="vcf"
-          kind="vcf"
-          icon="barrel"
-          title={t('calculator.vcf')}
-          hint={t('home.vcfHint')}
-        />
-        <Tile
-          testID="open-correction"
-          route="correction"
-          kind="correction"
-          icon="thermometer-water"
-          title={t('calculator.correction')}
-          hint={t('home.correctionHint')}
-        />
-        <Tile
-          testID="open-generator"
-          route="generator"
-          icon="table-large"
-          title={t('generator.title')}
-          hint={t('home.generatorHint')}
-        />
-        <Tile
-          testID="open-calibration"
-          route="calibrations"
-          icon="gauge"
-          title={t('calibration.title')}
-          hint={t('home.calibrationHint')}
-        />
-        <Tile
-          testID="open-converter"
-          route="converter"
-          icon="swap-horizontal"
-          title={t('converter.title')}
-          hint={t('home.converterHint')}
-        />
+        {TOOLS.map(({ title, hint, ...tile }) => (
+          <Tile key={tile.route} {...tile} title={t(title)} hint={t(hint)} />
+        ))}
         <Tile
           testID="open-premium"
           route="premium"

@@ -3,7 +3,7 @@ import { hasFullAccess } from '../api/access';
 import { expireIfDue, StoreUnavailable, TrialUsed, type Entitlement } from '../api/billing';
 import type { AppThunk, RootState } from './store';
 
-export const STORE_TIMEOUT_MS = 8000;
+const STORE_TIMEOUT_MS = 8000;
 
 export const entitlement = createSlice({
   name: 'entitlement',

@@ -1,11 +1,13 @@
-// Every screen in its main states, for the layout checks and for pictures.
-import { RUNS } from '../reference/proving';
-import { calculationRow, calibrationRecord, entry, listOf } from '../support/stored';
+// Every screen in its main states, for the layout checks.
+import { HEADER, RUNS } from '../reference/proving';
+import { calculationRow, calibrationRecord, entry } from '../support/stored';
+
+const LONG_WORD = 'W'.repeat(40);
 
 export async function tour(app, look) {
   await app.open({
-    history: listOf(2, calculationRow),
-    calibrations: listOf(1, calibrationRecord),
+    history: entry([calculationRow(0), calculationRow(1).with(-1, LONG_WORD.repeat(2))]),
+    calibrations: entry([{ ...calibrationRecord(0), header: { ...HEADER, meterTag: LONG_WORD } }]),
     settings: entry({ defaultBase: '15C' }),
   });
   await look('home');

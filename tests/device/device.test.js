@@ -14,7 +14,7 @@ import { at, tap, type, wait } from '../support/renderApp';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'a-uuid' }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: (count) => new Uint8Array(count) }));
 jest.useFakeTimers();
 
 describe('sharing a file', () => {
@@ -73,6 +73,18 @@ test('the real App saves a calculation into AsyncStorage', async () => {
   expect(at('result-vcf')).toHaveTextContent('0,98716');
   await tap('save');
   expect(JSON.parse(await AsyncStorage.getItem('history')).data).toEqual([
-    ['a-uuid', expect.any(String), '54B', 835, 30, null, false, 0.98716, null, null, ''],
+    [
+      '00000000-0000-4000-8000-000000000000',
+      expect.any(String),
+      '54B',
+      835,
+      30,
+      null,
+      false,
+      0.98716,
+      null,
+      null,
+      '',
+    ],
   ]);
 });

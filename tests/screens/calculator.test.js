@@ -90,3 +90,13 @@ test('a US phone starts on the 60 °F tables, and the setting changes that', asy
   await tap('back', 'tab-settings', 'defaultBase-15C', 'tab-home', 'open-vcf');
   expect(at('table-picker')).toHaveTextContent(/^54B/);
 });
+
+test('a locked field that is left by opening a picker opens no second dialog', async () => {
+  await renderApp();
+  await tap('open-vcf');
+  type({ value: 950 });
+  await tap('table-picker');
+  leave('value');
+  expect(at('table-options')).toBeOnTheScreen();
+  expect(at('lock-notice')).toBeNull();
+});

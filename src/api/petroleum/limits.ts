@@ -11,7 +11,7 @@ import {
   type TemperatureUnit,
   type Unit,
 } from './quantities';
-import type { Table } from './tables';
+import { TABLES, type Table } from './tables';
 
 /** What the standard takes for one input. */
 export interface Limit {
@@ -23,10 +23,12 @@ export interface Limit {
 
 export type Input = 'value' | 'temperature';
 
-export function temperatureLimit(unit: TemperatureUnit): Limit {
+function temperatureLimit(unit: TemperatureUnit): Limit {
   const range = TEMPERATURE_RANGES[unit];
   return { unit, range, accepts: (degrees) => within(degrees, range) };
 }
+
+export const TEMPERATURE_LIMITS = { F: temperatureLimit('F'), C: temperatureLimit('C') };
 
 function valueRange(table: Table): Range {
   if (table.commodity === 'C') {
@@ -45,14 +47,19 @@ function valueRange(table: Table): Range {
   return { min: Math.ceil(Math.min(...ends)) / scale, max: Math.floor(Math.max(...ends)) / scale };
 }
 
-export function limitOf(table: Table, input: Input): Limit {
-  if (input === 'temperature') return temperatureLimit(BASES[table.base].unit);
+function valueLimit(table: Table): Limit {
   return {
     unit: table.input,
     range: valueRange(table),
     accepts: (value) =>
       (table.kind === 'vcf' ? prepareLiquid(table, value) : prepareReading(table, value)) !== null,
   };
+}
+
+const VALUE_LIMITS = Object.fromEntries(TABLES.map((table) => [table.id, valueLimit(table)]));
+
+export function limitOf(table: Table, input: Input): Limit {
+  return input === 'value' ? VALUE_LIMITS[table.id] : TEMPERATURE_LIMITS[BASES[table.base].unit];
 }
 
 export type LimitProblem = { kind: 'notANumber' } | ({ kind: 'outOfRange' } & Range);

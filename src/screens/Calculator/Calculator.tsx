@@ -4,7 +4,7 @@ import { changeTable, readCalculator, VOLUME_RANGE, type CalculatorForm } from '
 import { formatInput } from '../../api/numberText';
 import { DECIMALS, findTable, limitOf, TABLE_BY_ID, USUAL_INPUT, type Input } from '../../api/petroleum';
 import { inputLabel } from '../../api/wording';
-import { Action, ActionRow } from '../shared/buttons';
+import { Action } from '../shared/buttons';
 import { useReadContext, useSettings, useVoice } from '../shared/context';
 import { NumberField } from '../shared/NumberField';
 import type { ScreenProps } from '../shared/routes';
@@ -69,18 +69,17 @@ export function Calculator({ route, navigation }: ScreenProps<'vcf' | 'correctio
                 value={form.glass}
                 onChange={(glass) => change({ glass })}
               />
-              <ActionRow>
-                <Action
-                  testID="carry"
-                  icon="arrow-right"
-                  disabled={!figures}
-                  onPress={() =>
-                    navigation.navigate('vcf', { table: vcfTable.id, value: figures?.result.base })
-                  }
-                >
-                  {t('calculator.carry', { table: vcfTable.id })}
-                </Action>
-              </ActionRow>
+
+              <Action
+                testID="carry"
+                icon="arrow-right"
+                disabled={!figures}
+                onPress={() =>
+                  navigation.navigate('vcf', { table: vcfTable.id, value: figures?.result.base })
+                }
+              >
+                {t('calculator.carry', { table: vcfTable.id })}
+              </Action>
             </>
           ) : (
             <NumberField

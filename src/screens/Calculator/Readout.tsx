@@ -25,7 +25,7 @@ function Figure({ fact, large }: { fact: Fact; large?: boolean }): ReactNode {
   );
 }
 
-/** Keeps its height whatever it shows, so that the fields below stay under the thumb. */
+/** Result, lock and prompt take the same room, so that the fields below stay under the thumb. */
 export function Readout({ table, reading }: { table: Table; reading: CalculatorReading }): ReactNode {
   const voice = useVoice();
   const { t } = voice;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH, type Figures } from '../../api/calculation';
 import { MAX_CALCULATIONS, saveCalculation } from '../../state/history';
 import { useAppDispatch } from '../../state/store';
-import { Action, ActionRow } from '../shared/buttons';
+import { Action } from '../shared/buttons';
 import { TextField } from '../shared/TextField';
 import { useToast } from '../shared/Toast';
 
@@ -43,17 +43,16 @@ export function SaveResult({ figures }: { figures: Figures | undefined }): React
         value={note}
         onChangeText={setNote}
       />
-      <ActionRow>
-        <Action
-          testID="save"
-          mode="contained"
-          icon="content-save"
-          disabled={!figures || isSaved}
-          onPress={save}
-        >
-          {t('common.save')}
-        </Action>
-      </ActionRow>
+
+      <Action
+        testID="save"
+        mode="contained"
+        icon="content-save"
+        disabled={!figures || isSaved}
+        onPress={save}
+      >
+        {t('common.save')}
+      </Action>
     </>
   );
 }

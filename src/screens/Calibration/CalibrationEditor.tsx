@@ -60,14 +60,11 @@ export function CalibrationEditor({ route, navigation }: ScreenProps<'calibratio
     draft.remove();
     navigation.goBack();
   };
-  const runActions = (index: number): { edit: () => void; remove: () => void } => ({
-    edit: () => draft.typeRun({ ...runFormOf(runs[index], mark), index }),
-    remove: () =>
-      setDeleting({
-        question: t('calibration.deleteRun', { number: index + 1 }),
-        onDelete: () => draft.commit({ runs: runs.filter((_, i) => i !== index) }),
-      }),
-  });
+  const askToDeleteRun = (index: number): void =>
+    setDeleting({
+      question: t('calibration.deleteRun', { number: index + 1 }),
+      onDelete: () => draft.commit({ runs: runs.filter((_, i) => i !== index) }),
+    });
   const editor = (index: number): ReactNode =>
     runForm && (
       <RunEditor
@@ -113,7 +110,9 @@ export function CalibrationEditor({ route, navigation }: ScreenProps<'calibratio
               number={index + 1}
               run={run}
               result={proving?.results[index]}
-              actions={status === 'draft' && !runForm ? runActions(index) : undefined}
+              editable={status === 'draft' && !runForm}
+              onEdit={() => draft.typeRun({ ...runFormOf(run, mark), index })}
+              onDelete={() => askToDeleteRun(index)}
             />
           ),
         )}

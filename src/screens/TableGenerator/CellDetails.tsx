@@ -53,5 +53,5 @@ export function CellDetails({ grid: { table, axes, inputs: sides }, row, col, on
 const styles = StyleSheet.create({
   details: { gap: SPACE.s },
   actions: { flexDirection: 'row', gap: SPACE.xs },
-  open: { flexShrink: 1 },
+  open: { flex: 1 },
 });

@@ -14,7 +14,7 @@ import {
   type Side,
 } from '../../api/petroleum';
 import { inputName, NO_VALUE, rangeText, withUnit } from '../../api/wording';
-import { Action, ActionRow } from '../shared/buttons';
+import { Action } from '../shared/buttons';
 import { useReadContext, useSettings, useVoice } from '../shared/context';
 import { useLockNotice } from '../shared/LockNotice';
 import { Hint } from '../shared/messages';
@@ -86,16 +86,16 @@ export function GeneratorForm({ navigation }: ScreenProps<'generator'>): ReactNo
       <Body>
         <TablePicker value={form.table} onChange={(id) => setForm(gridFormFor(id, mark, form))} />
         {axisSection('row')}
-        <ActionRow>
-          <Action
-            testID="swap-axes"
-            mode="text"
-            icon="swap-vertical"
-            onPress={() => setForm({ ...form, rows: inputs.col })}
-          >
-            {t('generator.swap')}
-          </Action>
-        </ActionRow>
+
+        <Action
+          testID="swap-axes"
+          mode="text"
+          icon="swap-vertical"
+          onPress={() => setForm({ ...form, rows: inputs.col })}
+        >
+          {t('generator.swap')}
+        </Action>
+
         {axisSection('col')}
       </Body>
       <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
@@ -104,6 +104,7 @@ export function GeneratorForm({ navigation }: ScreenProps<'generator'>): ReactNo
         </Text>
         <Action
           testID="generate"
+          style={styles.generate}
           mode="contained"
           icon={onlyLocked ? 'lock' : 'table-large'}
           onPress={generate}
@@ -126,5 +127,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
   },
+  generate: { flexGrow: 1 },
   size: { ...TABULAR, flexShrink: 1, flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { rangeText } from '../../api/wording';
 import { Action, ActionRow } from './buttons';
 import { useVoice } from './context';
 import { useAppNavigation } from './routes';
-import { Sheet } from './Sheet';
+import { isSheetOpen, Sheet } from './Sheet';
 import { SPACE, STRONG, TABULAR, TOUCH_DP, useColors } from './theme';
 
 interface LockNotice {
@@ -79,7 +79,7 @@ export function LockNoticeProvider({ children }: { children: ReactNode }): React
     return {
       open,
       openOnce(valueKey) {
-        if (shown.current.has(valueKey) || !navigation.isFocused()) return;
+        if (shown.current.has(valueKey) || !navigation.isFocused() || isSheetOpen()) return;
         shown.current.add(valueKey);
         open();
       },

@@ -10,6 +10,7 @@ import { useVoice } from './context';
 import { LockLine, useLockNotice } from './LockNotice';
 import { problemText } from './problemText';
 import { TextField } from './TextField';
+import { steady } from './steady';
 import { STRONG, TABULAR } from './theme';
 
 /** Long enough that "8" on the way to "835" does not flash red. */
@@ -30,7 +31,7 @@ export interface NumberFieldProps {
   autoFocus?: boolean;
 }
 
-export function NumberField({
+export const NumberField = steady(function NumberField({
   value,
   onChange,
   problem,
@@ -116,7 +117,7 @@ export function NumberField({
       )}
     </TextField>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: { fontSize: 22 },

@@ -83,7 +83,13 @@ export function useLandscape(): boolean {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', backgroundColor: PANEL.housing },
-  title: { flex: 1, color: PANEL.text, paddingVertical: (TOUCH_DP - 20) / 2, paddingRight: SPACE.s },
+  title: {
+    flex: 1,
+    minWidth: 0,
+    color: PANEL.text,
+    paddingVertical: (TOUCH_DP - 20) / 2,
+    paddingRight: SPACE.s,
+  },
   tabTitle: { paddingLeft: SPACE.l },
   column: { width: '100%', maxWidth: MAX_CONTENT_DP, alignSelf: 'center', padding: SPACE.l, gap: SPACE.m },
 });

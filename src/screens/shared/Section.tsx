@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Fact } from '../../api/wording';
@@ -29,23 +29,29 @@ export function Section({ title, testID, actions, children }: Props): ReactNode 
   );
 }
 
-/** Labels on the left, figures on the right. A long figure drops to a line of its own. */
-export function Facts({ facts, strong }: { facts: Fact[]; strong?: boolean }): ReactNode {
+/** The label on the left, the figure on the right. A long figure drops to a line of its own. */
+const FactLine = memo(function FactLine({
+  name,
+  label,
+  text,
+  strong,
+}: Fact & { strong?: boolean }): ReactNode {
   const colors = useColors();
   return (
+    <View style={styles.fact}>
+      <Text style={[styles.label, { color: colors.onSurfaceVariant }]}>{label}</Text>
+      <Text testID={`shown-${name}`} variant="bodyLarge" selectable style={[styles.figure, strong && STRONG]}>
+        {text}
+      </Text>
+    </View>
+  );
+});
+
+export function Facts({ facts, strong }: { facts: Fact[]; strong?: boolean }): ReactNode {
+  return (
     <View style={styles.facts}>
-      {facts.map(({ name, label, text }) => (
-        <View key={name} style={styles.fact}>
-          <Text style={[styles.label, { color: colors.onSurfaceVariant }]}>{label}</Text>
-          <Text
-            testID={`shown-${name}`}
-            variant="bodyLarge"
-            selectable
-            style={[styles.figure, strong && STRONG]}
-          >
-            {text}
-          </Text>
-        </View>
+      {facts.map((fact) => (
+        <FactLine key={fact.name} {...fact} strong={strong} />
       ))}
     </View>
   );
@@ -54,7 +60,7 @@ export function Facts({ facts, strong }: { facts: Fact[]; strong?: boolean }): R
 const styles = StyleSheet.create({
   section: { borderWidth: 1, borderRadius: RADIUS_DP, padding: SPACE.m, gap: SPACE.s },
   header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   actions: { flexDirection: 'row', margin: -SPACE.m, marginLeft: 0 },
   facts: { gap: 2 },
   fact: {
@@ -64,6 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.m,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', maxWidth: '100%' },
   figure: { ...TABULAR, maxWidth: '100%', textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +14,20 @@ interface Props {
   children: ReactNode;
 }
 
+let openSheets = 0;
+
+/** iOS presents one modal at a time, so nothing may open by itself over another. */
+export function isSheetOpen(): boolean {
+  return openSheets > 0;
+}
+
 /** The app's one dialog. Unlike Paper's it holds the keyboard's focus and closes on Escape. */
 export function Sheet({ testID, title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
+  useLayoutEffect(() => {
+    openSheets++;
+    return () => void openSheets--;
+  }, []);
   const { top, bottom } = useSafeAreaInsets();
   const look = { backgroundColor: useColors().surface, marginTop: top, marginBottom: bottom };
   return (
@@ -27,7 +38,10 @@ export function Sheet({ testID, title, onClose, children }: Props): ReactNode {
       backdropTransitionInTiming={100}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onBackdropPress={onClose}
+      // The library's own backdrop reads `element.ref` in a browser, which React 19 reports as an error.
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+      }
       onBackButtonPress={onClose}
     >
       <View testID={testID} style={[styles.sheet, look]}>
@@ -37,7 +51,9 @@ export function Sheet({ testID, title, onClose, children }: Props): ReactNode {
           </Text>
           <IconAction testID="close-dialog" icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
       </View>
     </Modal>
   );
@@ -68,8 +84,10 @@ export function ConfirmDelete(props: {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   sheet: { flexShrink: 1, width: '100%', maxWidth: 440, alignSelf: 'center', borderRadius: RADIUS_DP },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.l },
-  title: { flex: 1, paddingVertical: SPACE.s },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACE.s },
+  scroller: { flexGrow: 0 },
   content: { padding: SPACE.l, paddingTop: 0, gap: SPACE.m },
 });

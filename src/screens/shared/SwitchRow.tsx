@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { pressOnSpace } from './browserInput';
+import { steady } from './steady';
 import { SPACE, TOUCH_DP, useColors } from './theme';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 }
 
 /** The whole row is the switch: the control alone is too small for a thumb. */
-export function SwitchRow({ testID, label, value, onChange }: Props): ReactNode {
+export const SwitchRow = steady(function SwitchRow({ testID, label, value, onChange }: Props): ReactNode {
   const colors = useColors();
   return (
     <TouchableRipple
@@ -34,7 +35,7 @@ export function SwitchRow({ testID, label, value, onChange }: Props): ReactNode 
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },

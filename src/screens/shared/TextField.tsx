@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TextInput } from 'react-native-paper';
 import { Hint } from './messages';
+import { steady } from './steady';
 import { RADIUS_DP, SPACE, TOUCH_DP, useColors } from './theme';
 
 export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'label' | 'error'> {
@@ -23,7 +24,14 @@ export function FieldLabel({ children }: { children: string }): ReactNode {
 // Pasted control characters would break lines on screen and take six bytes each in storage.
 const CONTROL = /[\u0000-\u001f]/g;
 
-export function TextField({ label, hint, error, button, children, ...input }: TextFieldProps): ReactNode {
+export const TextField = steady(function TextField({
+  label,
+  hint,
+  error,
+  button,
+  children,
+  ...input
+}: TextFieldProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.field}>
@@ -57,12 +65,12 @@ export function TextField({ label, hint, error, button, children, ...input }: Te
           {error}
         </Text>
       ) : (
-        hint && <Hint testID={`${input.testID}-hint`}>{hint}</Hint>
+        !!hint && <Hint testID={`${input.testID}-hint`}>{hint}</Hint>
       )}
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },

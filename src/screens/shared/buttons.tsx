@@ -1,6 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { Children, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { steady } from './steady';
 import { PANEL, RADIUS_DP, SPACE, TOUCH_DP, useColors } from './theme';
 
 interface ActionProps {
@@ -15,7 +16,7 @@ interface ActionProps {
 }
 
 /** In place of Paper's button, which is 40 dp high and cuts its label off rather than wrap it. */
-export function Action({
+export const Action = steady(function Action({
   mode = 'outlined',
   icon,
   loading,
@@ -43,13 +44,17 @@ export function Action({
       </TouchableRipple>
     </View>
   );
-}
+});
 
 type IconActionProps = ComponentProps<typeof IconButton> & { label: string; onPanel?: boolean };
 
 const ON_PANEL = { colors: { onSurfaceVariant: PANEL.text, onSurfaceDisabled: PANEL.disabled } };
 
-export function IconAction({ label, onPanel, ...props }: IconActionProps): ReactNode {
+export const IconAction = steady(function IconAction({
+  label,
+  onPanel,
+  ...props
+}: IconActionProps): ReactNode {
   return (
     <IconButton
       accessibilityLabel={label}
@@ -58,24 +63,31 @@ export function IconAction({ label, onPanel, ...props }: IconActionProps): React
       {...props}
     />
   );
-}
+});
 
 /** Side by side where the labels fit, else one above the other. */
 export function ActionRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (
+        <View style={styles.inRow}>{child}</View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, maxWidth: '100%', borderRadius: RADIUS_DP },
+  // Growing is the row's business: on phones a growing child fills a column to the screen's height.
+  action: { maxWidth: '100%', borderRadius: RADIUS_DP },
+  inRow: { flexGrow: 1, maxWidth: '100%' },
   target: {
-    flexGrow: 1,
     minHeight: TOUCH_DP,
     justifyContent: 'center',
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.xs,
   },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   icon: { width: TOUCH_DP, height: TOUCH_DP, margin: 0, borderRadius: RADIUS_DP },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
 });

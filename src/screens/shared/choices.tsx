@@ -6,6 +6,7 @@ import { pressOnSpace } from './browserInput';
 import { Hint } from './messages';
 import { Sheet } from './Sheet';
 import { FieldLabel } from './TextField';
+import { steady } from './steady';
 import { RADIUS_DP, SPACE, STRONG, TOUCH_DP, useColors } from './theme';
 
 export interface Option<Value> {
@@ -53,7 +54,7 @@ function OptionButtons<Value extends string>(
   });
 }
 
-export function Choice<Value extends string>({
+export const Choice = steady(function Choice<Value extends string>({
   label,
   ...props
 }: Omit<Props<Value>, 'label'> & { label?: string }): ReactNode {
@@ -65,9 +66,13 @@ export function Choice<Value extends string>({
       </View>
     </View>
   );
-}
+});
 
-export function Picker<Value extends string>({ label, onChange, ...props }: Props<Value>): ReactNode {
+export const Picker = steady(function Picker<Value extends string>({
+  label,
+  onChange,
+  ...props
+}: Props<Value>): ReactNode {
   const colors = useColors();
   const [isOpen, setOpen] = useState(false);
   const chosen = props.options.find(({ value }) => value === props.value)?.label;
@@ -109,7 +114,7 @@ export function Picker<Value extends string>({ label, onChange, ...props }: Prop
       )}
     </View>
   );
-}
+});
 
 const box = { borderWidth: 1, borderRadius: RADIUS_DP };
 const styles = StyleSheet.create({

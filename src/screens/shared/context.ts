@@ -32,13 +32,22 @@ export function useReadContext(): ReadContext {
   return useMemo(() => ({ mark, fullAccess }), [mark, fullAccess]);
 }
 
-/** Formats stored dates in the app's language, and by the device's region where it speaks the same. */
+// Not dateStyle and timeStyle, which Hermes on Android is reported to ignore.
+const DATE_PARTS = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+} as const;
+
+/** Formats stored dates in the app's language, as the device's region writes them. */
 export function useDateText(): (isoDate: string) => string {
   const { language } = useTranslation().i18n;
-  const { languageTags } = useServices().locale;
+  const { regionCode } = useServices().locale;
   return useMemo(() => {
-    const tag = languageTags.find((each) => each.startsWith(`${language}-`)) ?? language;
-    const format = new Intl.DateTimeFormat(tag, { dateStyle: 'medium', timeStyle: 'short' });
+    const tag = regionCode ? `${language}-${regionCode}` : language;
+    const format = new Intl.DateTimeFormat(tag, DATE_PARTS);
     return (isoDate) => format.format(new Date(isoDate));
-  }, [language, languageTags]);
+  }, [language, regionCode]);
 }

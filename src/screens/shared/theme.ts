@@ -48,7 +48,6 @@ const LIGHT = {
   onErrorContainer: '#4A0010',
   inverseSurface: '#23272B',
   inverseOnSurface: '#FFFFFF',
-  backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
 const DARK: typeof LIGHT = {
@@ -71,7 +70,6 @@ const DARK: typeof LIGHT = {
   onErrorContainer: '#FFE0E4',
   inverseSurface: '#EDEFF1',
   inverseOnSurface: '#15181B',
-  backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 
 // A size above Material's, for reading at arm's length outdoors.
