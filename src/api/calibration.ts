@@ -159,3 +159,9 @@ export function isSoundRun(run: Run): boolean {
   });
   return inRange && run.meterEnd > run.meterStart;
 }
+
+/** Whether the parts of a stored calibration fit together. */
+export function isCoherent({ header, runs, status, runForm }: Calibration): boolean {
+  if (runForm?.index !== undefined && !runs[runForm.index]) return false;
+  return runs.length > 0 ? header !== undefined : status === 'draft';
+}

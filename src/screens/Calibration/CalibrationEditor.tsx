@@ -1,11 +1,13 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
+import { isLocked } from '../../api/access';
 import { MAX_RUNS, runFormOf } from '../../api/calibration';
 import { prove, type Run } from '../../api/proving';
 import { headerFacts } from '../../api/provingFacts';
 import { calibrationCsv } from '../../api/reports/calibration';
 import { Action, ActionRow, IconAction } from '../shared/buttons';
 import { useReadContext, useVoice } from '../shared/context';
+import { useLockNotice } from '../shared/LockNotice';
 import { Hint } from '../shared/messages';
 import type { ScreenProps } from '../shared/routes';
 import { Body, Screen } from '../shared/Screen';
@@ -25,6 +27,7 @@ export function CalibrationEditor({ route, navigation }: ScreenProps<'calibratio
   const { t, mark } = voice;
   const { fullAccess } = useReadContext();
   const toast = useToast();
+  const lock = useLockNotice();
   const body = useRef<ScrollView>(null);
   const draft = useDraft(route.params.id);
   const { stored, header, runForm } = draft;
@@ -47,6 +50,8 @@ export function CalibrationEditor({ route, navigation }: ScreenProps<'calibratio
       setSubmitted(!header);
       return toast(t('common.checkFields'));
     }
+    // A density saved during a trial stays readable, but proves no new run.
+    if (header && isLocked(header.densityKind, header.densityValue, fullAccess)) return lock.open();
     const index = runForm?.index ?? runs.length;
     withHeader(() => draft.commit({ runs: [...runs.slice(0, index), run, ...runs.slice(index + 1)] }));
   };

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { LANGUAGE_CODES } from '../../../locales';
 import type { Entitlement } from '../../api/billing';
 import type { Calculation } from '../../api/calculation';
-import { isSoundHeader, isSoundRun, type Calibration } from '../../api/calibration';
+import { isCoherent, isSoundHeader, isSoundRun, type Calibration } from '../../api/calibration';
 import { TABLES } from '../../api/petroleum';
 import { PROVER_MATERIALS, RUN_READINGS, type Run } from '../../api/proving';
 import type { Settings } from '../settings';
@@ -152,9 +152,7 @@ const calibration = z
       z.strictObject({ ...byReading(RUN_READINGS.map(() => text)), index: z.optional(z.int()) }),
     ),
   })
-  .check(
-    z.refine(({ header, runs, status }) => (runs.length > 0 ? header !== undefined : status === 'draft')),
-  );
+  .check(z.refine(isCoherent));
 
 function withRunRows(stored: Calibration): unknown {
   return { ...stored, runs: stored.runs.map((each) => RUN_READINGS.map((name) => each[name])) };
