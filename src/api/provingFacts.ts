@@ -15,11 +15,7 @@ import {
   type RunReading,
   type RunResult,
 } from './proving';
-import { baseName, NO_VALUE, withUnit, type Fact, type Voice } from './wording';
-
-export function densityLabel({ t }: Voice, kind: ProvingHeader['densityKind']): string {
-  return withUnit(t(`quantity.atBase.${kind}`), t(`unit.${kind}`));
-}
+import { baseName, densityLabel, NO_VALUE, withUnit, type Fact, type Voice } from './wording';
 
 export function groupName({ t }: Voice, group: ProvingHeader['tableGroup']): string {
   return `${group} · ${t(`commodity.${group}`)}`;

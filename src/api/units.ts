@@ -1,5 +1,6 @@
 // The converter, in exact decimals.
 import { Big, type BigSource } from 'big.js';
+import { VOLUME_RANGE } from './calculation';
 import type { Range, TemperatureUnit } from './petroleum';
 
 /** Enough decimals for 6 significant digits of the smallest number that a field can hold. */
@@ -36,7 +37,7 @@ function isTemperature(unit: ConverterUnit): unit is TemperatureUnit {
 }
 
 export function converterRange(unit: ConverterUnit): Range {
-  return isTemperature(unit) ? { min: ABSOLUTE_ZERO[unit], max: 1e6 } : { min: 0, max: 1e12 };
+  return isTemperature(unit) ? { min: ABSOLUTE_ZERO[unit], max: 1e6 } : VOLUME_RANGE;
 }
 
 function toReference(value: Big, unit: ConverterUnit): Big {

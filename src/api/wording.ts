@@ -6,6 +6,7 @@ import {
   DECIMALS,
   limitOf,
   type Base,
+  type DensityUnit,
   type Input,
   type Range,
   type Table,
@@ -51,10 +52,14 @@ export function vcfLabel(voice: Voice, base: Base): string {
   return voice.t('quantity.vcfTo', { base: baseName(voice, base) });
 }
 
+/** A density at its base. */
+export function densityLabel({ t }: Voice, unit: DensityUnit): string {
+  return withUnit(t(`quantity.atBase.${unit}`), t(`unit.${unit}`));
+}
+
 /** What the table's cells hold. */
 export function outputLabel(voice: Voice, table: Table): string {
-  if (table.kind === 'vcf') return vcfLabel(voice, table.base);
-  return withUnit(voice.t(`quantity.atBase.${table.input}`), voice.t(`unit.${table.input}`));
+  return table.kind === 'vcf' ? vcfLabel(voice, table.base) : densityLabel(voice, table.input);
 }
 
 export function rangeText({ t, mark }: Voice, range: Range, unit?: Unit): string {

@@ -9,7 +9,8 @@ import {
 } from '../../api/calibration';
 import { formatNumber } from '../../api/numberText';
 import { CUBICAL_COEF_PER_C, PROVER_MATERIALS } from '../../api/proving';
-import { coefficientLabel, densityLabel, groupName, nominalLabel } from '../../api/provingFacts';
+import { coefficientLabel, groupName, nominalLabel } from '../../api/provingFacts';
+import { densityLabel } from '../../api/wording';
 import { BaseChoice } from '../shared/BaseChoice';
 import { Choice, Picker } from '../shared/choices';
 import { useVoice } from '../shared/context';

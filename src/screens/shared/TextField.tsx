@@ -65,7 +65,7 @@ export const TextField = steady(function TextField({
           {error}
         </Text>
       ) : (
-        !!hint && <Hint testID={`${input.testID}-hint`}>{hint}</Hint>
+        !!hint && <Hint>{hint}</Hint>
       )}
       {children}
     </View>

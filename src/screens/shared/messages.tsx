@@ -22,9 +22,9 @@ export function Warning({ text, testID, action }: Props): ReactNode {
   );
 }
 
-export function Hint({ children, testID }: { children: string; testID?: string }): ReactNode {
+export function Hint({ children }: { children: string }): ReactNode {
   return (
-    <Text testID={testID} variant="bodySmall" style={{ color: useColors().onSurfaceVariant }}>
+    <Text variant="bodySmall" style={{ color: useColors().onSurfaceVariant }}>
       {children}
     </Text>
   );

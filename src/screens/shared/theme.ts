@@ -97,10 +97,8 @@ export interface AppTheme {
 
 function appTheme(paper: MD3Theme, navigation: NavigationTheme, colors: typeof LIGHT): AppTheme {
   const { primary, background, surface, onSurface, outlineVariant } = colors;
-  const levels = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, surface]));
-  const elevation = { ...paper.colors.elevation, ...levels };
   return {
-    paper: { ...paper, fonts, roundness: 1, colors: { ...paper.colors, ...colors, elevation } },
+    paper: { ...paper, fonts, roundness: 1, colors: { ...paper.colors, ...colors } },
     navigation: {
       ...navigation,
       colors: {
