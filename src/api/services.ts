@@ -5,6 +5,8 @@ import type { DecimalMark } from './numberText';
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, text: string): Promise<void>;
+  /** Where others write too, as a browser's other tabs do. */
+  watch?(onChange: (key: string) => void): void;
 }
 
 export interface CsvFile {

@@ -1,6 +1,7 @@
 import {
   combineReducers,
   configureStore,
+  createAction,
   type EnhancedStore,
   type Reducer,
   type ThunkAction,
@@ -42,6 +43,9 @@ export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
+/** Another tab wrote the slice. Writing from the older copy would drop what that tab saved. */
+const sliceReread = createAction<{ name: SliceKey; stored: object }>('storage/sliceReread');
+
 function persisted<State extends object>(
   slice: StoredSlice<State>,
   storageFor: StorageFor,
@@ -64,14 +68,19 @@ function persisted<State extends object>(
       return { ...initial, ...stored, ...Object.fromEntries(changed) };
     },
   };
-  return persistReducer(config, slice.reducer);
+  return persistReducer(config, (state: State | undefined, action: UnknownAction) =>
+    sliceReread.match(action) && action.payload.name === slice.name
+      ? { ...initial, ...action.payload.stored }
+      : slice.reducer(state, action),
+  );
 }
 
 /** Starts reading the stored slices at once. */
 export function createAppStore(storage: KeyValueStorage, services: Services): AppStore {
-  const storageFor = createSafeStorage(storage, (slice, health) =>
-    store.dispatch(healthReported({ slice, health })),
-  );
+  const storageFor = createSafeStorage(storage, {
+    report: (slice, health) => store.dispatch(healthReported({ slice, health })),
+    reread: (name, stored) => store.dispatch(sliceReread({ name, stored })),
+  });
   const extraArgument: ThunkServices = { ...services, flush: () => persistor.flush() };
   const store: AppStore = configureStore({
     reducer: combineReducers({

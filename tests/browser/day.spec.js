@@ -147,3 +147,21 @@ test('a draft survives closing the page in the middle of typing', async ({ app, 
   await app.tap('open-calibration');
   await expect(app.at('calibration-item')).toContainText('FT-9');
 });
+
+test('two tabs keep each other’s calculations', async ({ app, page, context }) => {
+  const other = await context.newPage();
+  await other.goto('/');
+  await other.getByTestId('open-vcf').click();
+  await app.open();
+  await app.tap('open-vcf');
+  await app.fill({ value: 50, temperature: 80 });
+  await app.tap('save');
+  await expect(app.text('Saved to History')).toBeVisible();
+  await other.getByTestId('value').fill('50');
+  await other.getByTestId('temperature').fill('60');
+  await other.getByTestId('save').click();
+  await expect(other.getByText('Saved to History')).toBeVisible();
+  await page.reload();
+  await app.tap('tab-history');
+  await expect(app.at('shown-vcf')).toHaveText(['1.00000', '0.98823']);
+});

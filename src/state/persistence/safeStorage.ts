@@ -56,14 +56,18 @@ async function read<State>(
   return { status: 'failed' };
 }
 
-export type Report = (slice: SliceKey, health: Partial<SliceHealth>) => void;
+interface Listener {
+  report(slice: SliceKey, health: Partial<SliceHealth>): void;
+  reread(slice: SliceKey, stored: object): void;
+}
+
 export type StorageFor = <State extends object>(
   slice: SliceKey,
   format: Format<State>,
   initial: State,
 ) => Storage;
 
-export function createSafeStorage(device: KeyValueStorage, report: Report): StorageFor {
+export function createSafeStorage(device: KeyValueStorage, { report, reread }: Listener): StorageFor {
   const unwritten = new Map<SliceKey, { key: string; text: string }>();
   let writing = Promise.resolve();
 
@@ -83,13 +87,18 @@ export function createSafeStorage(device: KeyValueStorage, report: Report): Stor
   return <State extends object>(slice: SliceKey, format: Format<State>, initial: State) => {
     let contents: Contents<State> = { status: 'loading' };
     let lastState = initial;
+    const getItem = async (): Promise<State | undefined> => {
+      contents = await read(device, slice, format).catch(() => ({ status: 'failed' as const }));
+      lastState = { ...initial, ...contents.state };
+      report(slice, { read: contents.status });
+      return contents.state;
+    };
+    device.watch?.(async (key) => {
+      const stored = key === contents.key && (await getItem());
+      if (stored) reread(slice, stored);
+    });
     return {
-      async getItem() {
-        contents = await read(device, slice, format).catch(() => ({ status: 'failed' as const }));
-        lastState = { ...initial, ...contents.state };
-        report(slice, { read: contents.status });
-        return contents.state;
-      },
+      getItem,
       async setItem(_: string, state: State) {
         const { key, unreadable = [] } = contents;
         // redux-persist also writes back what it has just read.
