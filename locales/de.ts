@@ -1,4 +1,5 @@
 import type { Translation } from './translation';
+import { UNIT_SYMBOLS } from './unitSymbols';
 
 export const de: Translation = {
   appName: 'Oil Volume Calculator',
@@ -23,17 +24,7 @@ export const de: Translation = {
     converterHint: 'Volumen und Temperatur',
     ad: 'Werbung',
   },
-  unit: {
-    F: '°F',
-    C: '°C',
-    api: '°API',
-    rd: 'RD',
-    density: 'kg/m³',
-    alphaF: '×10⁻⁶/°F',
-    alphaC: '×10⁻⁶/°C',
-    litre: 'L',
-    perC: '1/°C',
-  },
+  unit: UNIT_SYMBOLS,
   commodity: { A: 'Rohöl', B: 'Raffinerieprodukte', C: 'Sonderflüssigkeiten', D: 'Schmieröle' },
   quantity: {
     table: 'Tabelle',

@@ -1,3 +1,5 @@
+import { UNIT_SYMBOLS } from './unitSymbols';
+
 export const en = {
   appName: 'Oil Volume Calculator',
   common: {
@@ -21,17 +23,7 @@ export const en = {
     converterHint: 'Volume and temperature',
     ad: 'Advertisement',
   },
-  unit: {
-    F: '°F',
-    C: '°C',
-    api: '°API',
-    rd: 'RD',
-    density: 'kg/m³',
-    alphaF: '×10⁻⁶/°F',
-    alphaC: '×10⁻⁶/°C',
-    litre: 'L',
-    perC: '1/°C',
-  },
+  unit: UNIT_SYMBOLS,
   commodity: { A: 'Crude oil', B: 'Refined products', C: 'Special liquids', D: 'Lubricating oils' },
   quantity: {
     table: 'Table',

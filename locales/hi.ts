@@ -1,4 +1,5 @@
 import type { Translation } from './translation';
+import { UNIT_SYMBOLS } from './unitSymbols';
 
 export const hi: Translation = {
   appName: 'Oil Volume Calculator',
@@ -23,17 +24,7 @@ export const hi: Translation = {
     converterHint: 'आयतन और तापमान',
     ad: 'विज्ञापन',
   },
-  unit: {
-    F: '°F',
-    C: '°C',
-    api: '°API',
-    rd: 'RD',
-    density: 'kg/m³',
-    alphaF: '×10⁻⁶/°F',
-    alphaC: '×10⁻⁶/°C',
-    litre: 'L',
-    perC: '1/°C',
-  },
+  unit: UNIT_SYMBOLS,
   commodity: { A: 'कच्चा तेल', B: 'परिष्कृत उत्पाद', C: 'विशेष द्रव', D: 'स्नेहक तेल' },
   quantity: {
     table: 'तालिका',

@@ -1,4 +1,5 @@
 import type { Translation } from './translation';
+import { UNIT_SYMBOLS } from './unitSymbols';
 
 export const ja: Translation = {
   appName: 'Oil Volume Calculator',
@@ -23,17 +24,7 @@ export const ja: Translation = {
     converterHint: '容量と温度',
     ad: '広告',
   },
-  unit: {
-    F: '°F',
-    C: '°C',
-    api: '°API',
-    rd: 'RD',
-    density: 'kg/m³',
-    alphaF: '×10⁻⁶/°F',
-    alphaC: '×10⁻⁶/°C',
-    litre: 'L',
-    perC: '1/°C',
-  },
+  unit: UNIT_SYMBOLS,
   commodity: { A: '原油', B: '石油製品', C: '特殊液体', D: '潤滑油' },
   quantity: {
     table: '換算表',

@@ -1,4 +1,5 @@
 import type { Translation } from './translation';
+import { UNIT_SYMBOLS } from './unitSymbols';
 
 export const ru: Translation = {
   appName: 'Oil Volume Calculator',
@@ -23,17 +24,7 @@ export const ru: Translation = {
     converterHint: 'Объём и температура',
     ad: 'Реклама',
   },
-  unit: {
-    F: '°F',
-    C: '°C',
-    api: '°API',
-    rd: 'RD',
-    density: 'кг/м³',
-    alphaF: '×10⁻⁶/°F',
-    alphaC: '×10⁻⁶/°C',
-    litre: 'л',
-    perC: '1/°C',
-  },
+  unit: { ...UNIT_SYMBOLS, density: 'кг/м³', litre: 'л' },
   commodity: { A: 'Нефть', B: 'Нефтепродукты', C: 'Особые жидкости', D: 'Смазочные масла' },
   quantity: {
     table: 'Таблица',
