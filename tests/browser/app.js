@@ -29,8 +29,8 @@ function driver(page) {
       await expect(at('open-vcf')).toBeVisible();
     },
     stored: () => page.evaluate(() => ({ ...localStorage })),
-    async download(testID = 'export-csv') {
-      const [file] = await Promise.all([page.waitForEvent('download'), app.tap(testID)]);
+    async download() {
+      const [file] = await Promise.all([page.waitForEvent('download'), app.tap('export-csv')]);
       return { name: file.suggestedFilename(), content: readFileSync(await file.path(), 'utf8') };
     },
     async addRun(run) {
@@ -46,7 +46,7 @@ function driver(page) {
 export const test = base.extend({
   app: async ({ page, context }, provide) => {
     const faults = [];
-    page.on('pageerror', (error) => faults.push(`Page error: ${error.message}`));
+    context.on('weberror', (event) => faults.push(`Page error: ${event.error().message}`));
     await context.route(
       ({ hostname }) => hostname !== 'localhost',
       (route) => {

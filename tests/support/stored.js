@@ -1,7 +1,7 @@
-// Stored text in format version 1, written by hand from docs/stored-data.md.
+// Stored text in format version 1, as docs/stored-data.md gives it, without the app's encoder.
 import { HEADER, RUNS } from '../reference/proving';
 
-export const entry = (data, version = 1) => JSON.stringify({ version, data, unreadable: [] });
+export const entry = (data) => JSON.stringify({ version: 1, data, unreadable: [] });
 
 export const PREMIUM = { entitlement: entry({ status: 'premium', productId: 'premium' }) };
 
